@@ -1,0 +1,9 @@
+export interface Clock {
+  getNow(): Date;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const systemClock: Clock = { getNow: () => new Date() };

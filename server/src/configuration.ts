@@ -1,0 +1,37 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 16;
+
+const configurationSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PORT: z.coerce.number().int().min(1).max(65535),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
+  BACK_OFFICE_API_KEY: z.string().min(MIN_SECRET_LENGTH),
+  SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  MEDIA_DIRECTORY: z
+    .string()
+    .min(1)
+    .transform((path) => resolve(path)),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  HOST: z.string().default('0.0.0.0'),
+  /** The number of reverse proxies in front of the server. */
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+export type Configuration = z.infer<typeof configurationSchema>;
+
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configurationSchema.safeParse(settings);
+  if (result.success) return result.data;
+
+  // The message omits values, because several of them are secrets.
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in settings ? `${name} is invalid (${message})` : `${name} is missing`;
+  });
+  throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
