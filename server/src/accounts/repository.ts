@@ -1,0 +1,62 @@
+import type { Schemas } from '../api/types.ts';
+import type { Queryable } from '../database/pool.ts';
+
+export interface StoredCredentials {
+  userId: string;
+  passwordHash: string;
+  passwordChangedAt: string;
+}
+
+/** Serialises a user's transactions without blocking inserts of rows that reference the user. */
+export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
+/** Returns the new user's ID, or undefined when `email` already has an account. */
+export async function insertUser(
+  database: Queryable,
+  { email, passwordHash }: { email: string; passwordHash: string },
+  now: Date,
+): Promise<string | undefined> {
+  const { rows } = await database.query<{ id: string }>(
+    `INSERT INTO users (email, password_hash, password_changed_at, created_at)
+     VALUES ($1, $2, $3, $3)
+     ON CONFLICT (email) DO NOTHING
+     RETURNING id`,
+    [email, passwordHash, now],
+  );
+  return rows[0]?.id;
+}
+
+export async function findAccount(
+  database: Queryable,
+  userId: string,
+): Promise<Schemas['Account'] | undefined> {
+  const { rows } = await database.query<Schemas['Account']>(
+    `SELECT id, email, email_confirmed_at IS NOT NULL AS "isEmailConfirmed", created_at AS "createdAt"
+     FROM users
+     WHERE id = $1 AND deleted_at IS NULL`,
+    [userId],
+  );
+  return rows[0];
+}
+
+export async function findCredentials(
+  database: Queryable,
+  email: string,
+): Promise<StoredCredentials | undefined> {
+  const { rows } = await database.query<StoredCredentials>(
+    `SELECT id AS "userId", password_hash AS "passwordHash", password_changed_at AS "passwordChangedAt"
+     FROM users
+     WHERE email = $1`,
+    [email],
+  );
+  return rows[0];
+}
+
+export async function markEmailConfirmed(database: Queryable, userId: string, now: Date): Promise<void> {
+  await database.query(
+    'UPDATE users SET email_confirmed_at = $2 WHERE id = $1 AND email_confirmed_at IS NULL',
+    [userId, now],
+  );
+}
