@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import type { ColorName } from '../../theme';
+
+interface SpinnerProps {
+  /** The accessible name. Omit it inside a control that already sets `aria-busy`. */
+  label?: string;
+  color?: ColorName;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({ label, color = 'accent', size = 'small' }: SpinnerProps): ReactElement {
+  const { colors } = useTheme();
+  const hasLabel = label !== undefined;
+
+  return (
+    <ActivityIndicator
+      accessible={hasLabel}
+      aria-hidden={!hasLabel}
+      aria-label={label}
+      color={colors[color]}
+      size={size}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, gutter: 20 } as const;
+
+export const radii = { badge: 8, tile: 12, card: 16, control: 16, sheet: 24, full: 999 } as const;
+
+/** Minimum heights in points. */
+export const sizes = { touchTarget: 44, control: 52 } as const;
