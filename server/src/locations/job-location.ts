@@ -1,0 +1,56 @@
+import type { Gazetteer } from './gazetteer.ts';
+import { getCountry, listWithAncestors } from './hierarchy.ts';
+import {
+  getLocationKey,
+  getRemoteKey,
+  listPhraseKeys,
+  REMOTE_ANYWHERE_KEY,
+  REMOTE_KEY,
+} from './location-keys.ts';
+import { parseLocation } from './parse-location.ts';
+import type { Location } from './types.ts';
+
+export interface JobLocation {
+  /** Sorted. The job matches a `LocationQuery` that has one of them. */
+  keys: string[];
+  /** The published country, or else that of the first location. */
+  countryCode: string | null;
+  isRemote: boolean;
+  /** The time zone of the first location. */
+  timeZone: string | null;
+  /** The gazetteer's names for the job's cities, regions and countries. */
+  names: string[];
+}
+
+function listRemoteKeys(locations: Location[], unresolvedWords: string[]): string[] {
+  // Unresolved words can be a restriction, as in "Remote - Americas".
+  const isOpenAnywhere = locations.length === 0 && unresolvedWords.length === 0;
+  if (isOpenAnywhere) return [REMOTE_KEY, REMOTE_ANYWHERE_KEY];
+  return [REMOTE_KEY, ...locations.map(getCountry).map(getRemoteKey)];
+}
+
+export function resolveJobLocation(
+  gazetteer: Gazetteer,
+  text: string,
+  publishedCountryCode?: string | null,
+): JobLocation {
+  const countryCode = publishedCountryCode?.toUpperCase() || null;
+  const { locations, isRemote, unresolvedWords } = parseLocation(gazetteer, text, countryCode);
+  const publishedCountry = countryCode && gazetteer.countriesById.get(countryCode);
+  if (locations.length === 0 && publishedCountry) locations.push(publishedCountry);
+
+  const firstLocation = locations.at(0);
+  const matchedLocations = locations.flatMap(listWithAncestors);
+  const keys = [
+    ...matchedLocations.map(getLocationKey),
+    ...(isRemote ? listRemoteKeys(locations, unresolvedWords) : []),
+    ...listPhraseKeys(unresolvedWords),
+  ];
+  return {
+    keys: [...new Set(keys)].sort(),
+    countryCode: countryCode ?? (firstLocation ? getCountry(firstLocation).id : null),
+    isRemote,
+    timeZone: firstLocation?.timeZone ?? null,
+    names: [...new Set(matchedLocations.map((location) => location.name))],
+  };
+}

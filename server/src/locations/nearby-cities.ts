@@ -1,0 +1,54 @@
+import type { Gazetteer } from './gazetteer.ts';
+import type { City, Coordinates } from './types.ts';
+
+export const NEARBY_RADIUS_KM = 40;
+const MAX_NEAREST_CITY_DISTANCE_KM = 500;
+const EARTH_RADIUS_KM = 6371;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The haversine formula. */
+export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+  const latTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const lngTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const lngScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(latTerm + lngScale * lngTerm));
+}
+
+function listCitiesWithin(gazetteer: Gazetteer, centre: Coordinates, radiusKm: number): City[] {
+  const radiusDegrees = radiusKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;
+  const cities: City[] = [];
+  for (let lat = Math.floor(centre.lat - radiusDegrees); lat <= centre.lat + radiusDegrees; lat++) {
+    const candidates = gazetteer.citiesByLatitude.get(lat) ?? [];
+    cities.push(...candidates.filter((city) => getDistanceKm(centre, city) <= radiusKm));
+  }
+  return cities;
+}
+
+/** Returns the cities of the same country within NEARBY_RADIUS_KM, including `centre`. */
+export function listNearbyCities(gazetteer: Gazetteer, centre: City): City[] {
+  return listCitiesWithin(gazetteer, centre, NEARBY_RADIUS_KM).filter(
+    (city) => city.country === centre.country,
+  );
+}
+
+function findMinimum(cities: City[], getValue: (city: City) => number): City {
+  const values = cities.map(getValue);
+  return cities[values.indexOf(Math.min(...values))];
+}
+
+/**
+ * A city's radius grows with the square root of its population. Distance is measured in those units, so that
+ * a point in central London gives London rather than the closest of its districts.
+ */
+export function findNearestCity(gazetteer: Gazetteer, point: Coordinates): City | undefined {
+  for (const radiusKm of [NEARBY_RADIUS_KM, MAX_NEAREST_CITY_DISTANCE_KM]) {
+    const cities = listCitiesWithin(gazetteer, point, radiusKm);
+    if (cities.length === 0) continue;
+    const closestCity = findMinimum(cities, (city) => getDistanceKm(point, city));
+    const neighbours = cities.filter(
+      (city) => city.country === closestCity.country && getDistanceKm(closestCity, city) <= NEARBY_RADIUS_KM,
+    );
+    return findMinimum(neighbours, (city) => getDistanceKm(point, city) / Math.sqrt(city.population + 1));
+  }
+  return undefined;
+}
