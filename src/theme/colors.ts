@@ -9,6 +9,7 @@ const fixedColors = {
   onMediaTint: 'rgba(255, 255, 255, 0.22)',
   onMediaFaint: 'rgba(255, 255, 255, 0.09)',
   recording: '#FF4D6D',
+  mutedMonogram: '#626C7A',
 };
 
 export const lightColors = {
@@ -17,6 +18,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   surfaceSubtle: '#EDF2F8',
   surfaceRaised: '#FFFFFF',
+  surfaceMuted: '#E9EDF3',
   divider: '#DFE7F1',
   controlOutline: '#8493A9',
   textPrimary: '#0E1A2F',
@@ -47,6 +49,7 @@ export const darkColors: Colors = {
   surface: '#172338',
   surfaceSubtle: '#22314A',
   surfaceRaised: '#384B6C',
+  surfaceMuted: '#121B2C',
   divider: '#2B3B57',
   controlOutline: '#6B7D99',
   textPrimary: '#F0F5FB',

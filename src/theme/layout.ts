@@ -4,3 +4,15 @@ export const radii = { badge: 8, tile: 12, card: 16, control: 16, sheet: 24, ful
 
 /** Minimum heights in points. */
 export const sizes = { touchTarget: 44, control: 52 } as const;
+
+/** The `contentContainerStyle` of a screen's list or scroll view. */
+export const scrollContentStyle = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingHorizontal: spacing.gutter,
+  paddingTop: spacing.md,
+  paddingBottom: spacing.xxl,
+} as const;
+
+/** Below this window height, artwork shrinks to leave room for text and actions. */
+export const COMPACT_WINDOW_HEIGHT = 700;

@@ -1,4 +1,5 @@
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_500Medium_Italic } from '@expo-google-fonts/plus-jakarta-sans/500Medium_Italic';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import type { TextStyle } from 'react-native';
@@ -6,13 +7,15 @@ import type { TextStyle } from 'react-native';
 /** The argument for expo-font's `useFonts`. */
 export const fontAssets = {
   PlusJakartaSans_500Medium,
+  PlusJakartaSans_500Medium_Italic,
   PlusJakartaSans_700Bold,
   PlusJakartaSans_800ExtraBold,
 };
 
-/** Each weight is its own family: setting `fontWeight` makes Android fall back to the system font. */
+/** Each font file is its own family, so styles set `fontFamily` and never `fontWeight` or `fontStyle`. */
 export const fontFamilies = {
   medium: 'PlusJakartaSans_500Medium',
+  mediumItalic: 'PlusJakartaSans_500Medium_Italic',
   bold: 'PlusJakartaSans_700Bold',
   extraBold: 'PlusJakartaSans_800ExtraBold',
 } satisfies Record<string, keyof typeof fontAssets>;

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const BACK_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+interface BackHeaderProps {
+  title?: string;
+  variant?: keyof typeof BACK_BUTTONS;
+  /** IconButtons at the trailing edge. */
+  accessory?: ReactNode;
+  onBack: () => void;
+}
+
+export function BackHeader({ title, variant = 'back', accessory, onBack }: BackHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconButton {...BACK_BUTTONS[variant]} onPress={() => onBack()} />
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { gradients } from '../../theme';
+import { getCoverDesign } from './coverDesign';
+import { RemoteImage } from './RemoteImage';
+import { TopicArt } from './TopicArt';
+
+interface CoverArtProps {
+  /** Selects the art's variation, so that an item looks the same on every screen. */
+  itemId: string;
+  topicIds: readonly string[];
+  imageUrl?: string | null;
+  /** Must give the cover a size, through `height`, `aspectRatio` or `flex`. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows `imageUrl`, or topic art when it is absent or fails to load. Children are drawn on top. */
+export function CoverArt({
+  itemId,
+  topicIds,
+  imageUrl,
+  style,
+  children,
+}: PropsWithChildren<CoverArtProps>): ReactElement {
+  const design = getCoverDesign(itemId, topicIds);
+
+  return (
+    <View style={[styles.cover, { backgroundColor: gradients[design.gradient][0] }, style]}>
+      <RemoteImage url={imageUrl} style={StyleSheet.absoluteFill} fallback={<TopicArt design={design} />} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { overflow: 'hidden' },
+});

@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Button, type Action } from './Button';
+import { Illustration, type IllustrationProps } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps extends IllustrationProps {
+  title: string;
+  message: string;
+  action?: Action & { isSubmitting?: boolean };
+}
+
+/** Centres itself in the available space. Render it in a list or a scroll view, so that enlarged text can scroll. */
+export function EmptyState({
+  title,
+  message,
+  action,
+  children,
+  ...illustrationProps
+}: PropsWithChildren<EmptyStateProps>): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Illustration {...illustrationProps} />
+      <View style={styles.text}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+      {action && <Button {...action} style={styles.action} onPress={() => action.onPress()} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.md,
+  },
+  text: { gap: spacing.sm, width: '100%', maxWidth: 310 },
+  action: { minWidth: 160 },
+});

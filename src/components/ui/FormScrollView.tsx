@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
+import { scrollContentStyle, spacing } from '../../theme';
+
+// Leaves room for the field's error message.
+const DEFAULT_BOTTOM_OFFSET = 64;
+
+/** Keeps the focused input `bottomOffset` points above the keyboard. */
+export function FormScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: KeyboardAwareScrollViewProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={DEFAULT_BOTTOM_OFFSET}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...scrollContentStyle, gap: spacing.xl },
+});

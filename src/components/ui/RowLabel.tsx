@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export interface RowLabelProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+/** The icon tile, label and description that MenuRow, SwitchRow and RadioCardGroup share. */
+export function RowLabel({ label, description, icon, tone }: RowLabelProps): ReactElement {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
+          {label}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

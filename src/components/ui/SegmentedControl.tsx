@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value extends string> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name. */
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <Touchable
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            style={styles.target}
+            onPress={() => onChange(segment.value)}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {segment.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceSubtle,
+  },
+  target: { flexGrow: 1, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.tile,
+  },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },
+}));
