@@ -4,7 +4,7 @@ CREATE TABLE users (
   email text UNIQUE,
   email_confirmed_at timestamptz,
   password_hash text,
-  password_changed_at timestamptz,
+  password_changed_at timestamptz(3),
   -- The account's ID on the web site; NULL until an import links the account.
   auth_subject text UNIQUE,
   created_at timestamptz NOT NULL,
@@ -12,7 +12,6 @@ CREATE TABLE users (
   deleted_at timestamptz,
   CHECK (num_nonnulls(email, password_hash, password_changed_at) = CASE WHEN deleted_at IS NULL THEN 3 ELSE 0 END)
 );
-CREATE INDEX users_deleted_at_index ON users (deleted_at) WHERE deleted_at IS NOT NULL;
 
 -- Prevents an import from restoring a deleted account.
 CREATE TABLE deleted_auth_subjects (
@@ -47,6 +46,8 @@ CREATE INDEX refresh_tokens_session_id_index ON refresh_tokens (session_id);
 CREATE TABLE authorization_codes (
   code_hash bytea PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Identifies the password that was verified; the code is void once the user's value differs.
+  password_changed_at timestamptz(3) NOT NULL,
   redirect_uri text NOT NULL,
   code_challenge text NOT NULL,
   expires_at timestamptz NOT NULL

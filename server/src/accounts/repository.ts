@@ -1,15 +1,30 @@
 import type { Schemas } from '../api/types.ts';
 import type { Queryable } from '../database/pool.ts';
 
-export interface StoredCredentials {
+export interface AuthenticatedUser {
   userId: string;
-  passwordHash: string;
   passwordChangedAt: string;
+}
+
+export interface StoredCredentials extends AuthenticatedUser {
+  passwordHash: string;
 }
 
 /** Serialises a user's transactions without blocking inserts of rows that reference the user. */
 export async function lockUser(transaction: Queryable, userId: string): Promise<void> {
   await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
+/** Returns false when the password was replaced, or the account deleted, after `user` signed in. */
+export async function lockUserIfPasswordUnchanged(
+  transaction: Queryable,
+  user: AuthenticatedUser,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    'SELECT FROM users WHERE id = $1 AND password_changed_at = $2 FOR SHARE',
+    [user.userId, user.passwordChangedAt],
+  );
+  return rowCount === 1;
 }
 
 /** Returns the new user's ID, or undefined when `email` already has an account. */
@@ -59,4 +74,45 @@ export async function markEmailConfirmed(database: Queryable, userId: string, no
     'UPDATE users SET email_confirmed_at = $2 WHERE id = $1 AND email_confirmed_at IS NULL',
     [userId, now],
   );
+}
+
+/** Changes nothing when the password was replaced after `credentials` was read. */
+export async function upgradePasswordHash(
+  database: Queryable,
+  credentials: StoredCredentials,
+  newPasswordHash: string,
+): Promise<void> {
+  await database.query('UPDATE users SET password_hash = $3 WHERE id = $1 AND password_hash = $2', [
+    credentials.userId,
+    credentials.passwordHash,
+    newPasswordHash,
+  ]);
+}
+
+export async function updatePassword(
+  database: Queryable,
+  userId: string,
+  passwordHash: string,
+  now: Date,
+): Promise<void> {
+  await database.query('UPDATE users SET password_hash = $2, password_changed_at = $3 WHERE id = $1', [
+    userId,
+    passwordHash,
+    now,
+  ]);
+}
+
+/** Clears the credentials, so that the address is free and nobody can sign in. */
+export async function markUserDeleted(transaction: Queryable, userId: string, now: Date): Promise<void> {
+  await transaction.query(
+    `UPDATE users
+     SET deleted_at = $2, email = NULL, password_hash = NULL, password_changed_at = NULL, auth_subject = NULL
+     WHERE id = $1`,
+    [userId, now],
+  );
+}
+
+/** Foreign keys cascade the deletion to every row of the user. */
+export async function deleteUser(database: Queryable, userId: string): Promise<void> {
+  await database.query('DELETE FROM users WHERE id = $1', [userId]);
 }

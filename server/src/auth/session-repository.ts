@@ -120,3 +120,10 @@ export async function revokeUserAccess(transaction: Queryable, userId: string): 
   await transaction.query('DELETE FROM authorization_codes WHERE user_id = $1', [userId]);
   await transaction.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }
+
+export async function deleteExpiredCredentials(database: Queryable, now: Date): Promise<void> {
+  await database.query('DELETE FROM email_tokens WHERE expires_at <= $1', [now]);
+  await database.query('DELETE FROM authorization_codes WHERE expires_at <= $1', [now]);
+  await database.query('DELETE FROM access_tokens WHERE expires_at <= $1', [now]);
+  await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

@@ -1,4 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
+import { z } from 'zod';
+
+export const tokenSchema = z.string().min(1).max(200);
 
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');

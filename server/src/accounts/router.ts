@@ -1,0 +1,27 @@
+import { Router } from 'express';
+import type { ApiResponse } from '../api/types.ts';
+import { deleteAccount, getAccount, resendConfirmationEmail, type AccountDependencies } from './service.ts';
+
+export function createAccountsRouter(dependencies: AccountDependencies): Router {
+  const { database } = dependencies;
+  const router = Router();
+
+  router.get('/me', async (_request, response: ApiResponse<'getAccount'>) => {
+    response.json(await getAccount(database, response.locals.userId));
+  });
+
+  router.delete('/me', async (_request, response: ApiResponse<'deleteAccount'>) => {
+    await deleteAccount(dependencies, response.locals.userId);
+    response.status(204).end();
+  });
+
+  router.post(
+    '/me/confirmation-email',
+    async (_request, response: ApiResponse<'resendConfirmationEmail'>) => {
+      await resendConfirmationEmail(dependencies, response.locals.userId);
+      response.status(204).end();
+    },
+  );
+
+  return router;
+}

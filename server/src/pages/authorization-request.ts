@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { CLIENT_ID } from '../auth/oauth-server.ts';
+
+const authorizationRequestSchema = z.object({
+  response_type: z.literal('code'),
+  client_id: z.literal(CLIENT_ID),
+  redirect_uri: z.string(),
+  state: z.string().regex(/^[ -~]{1,500}$/),
+  code_challenge: z.string().regex(/^[\w.~-]{43,128}$/),
+  code_challenge_method: z.literal('S256'),
+  prompt: z.enum(['create', 'login']).default('login'),
+});
+
+export type AuthorizationRequest = z.infer<typeof authorizationRequestSchema>;
+
+export function parseAuthorizationRequest(
+  query: unknown,
+  redirectUris: string[],
+): AuthorizationRequest | undefined {
+  const { data } = authorizationRequestSchema.safeParse(query);
+  return data && redirectUris.includes(data.redirect_uri) ? data : undefined;
+}
+
+/** Each link carries the whole request, so that the pages need no cookie. */
+export function buildAuthorizationUrls(
+  authorizationRequest: AuthorizationRequest,
+): Record<'signInUrl' | 'createAccountUrl' | 'forgotPasswordUrl', string> {
+  const signInQuery = new URLSearchParams({ ...authorizationRequest, prompt: 'login' });
+  const createAccountQuery = new URLSearchParams({ ...authorizationRequest, prompt: 'create' });
+  return {
+    signInUrl: `/auth/authorize?${signInQuery}`,
+    createAccountUrl: `/auth/authorize?${createAccountQuery}`,
+    forgotPasswordUrl: `/auth/forgot-password?${signInQuery}`,
+  };
+}
