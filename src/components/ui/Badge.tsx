@@ -9,17 +9,18 @@ export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  allowFontScaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, allowFontScaling, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="badge" color={foreground} style={styles.label}>
+      <Text variant="badge" color={foreground} allowFontScaling={allowFontScaling} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -8,12 +8,13 @@ const DEFAULT_BOTTOM_OFFSET = 64;
 
 /** Keeps the focused input `bottomOffset` points above the keyboard. */
 export function FormScrollView({
+  bottomOffset = DEFAULT_BOTTOM_OFFSET,
   contentContainerStyle,
   ...scrollViewProps
 }: KeyboardAwareScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={DEFAULT_BOTTOM_OFFSET}
+      bottomOffset={bottomOffset}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../theme';
+import { FormScrollView, Text } from '../ui';
+
+interface OnboardingStepProps {
+  title: string;
+  subtitle?: string;
+  bottomOffset?: number;
+}
+
+export function OnboardingStep({
+  title,
+  subtitle,
+  bottomOffset,
+  children,
+}: PropsWithChildren<OnboardingStepProps>): ReactElement {
+  useAnnouncement(title);
+
+  return (
+    <FormScrollView bottomOffset={bottomOffset} contentContainerStyle={styles.content}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text color="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      )}
+      <View style={styles.fields}>{children}</View>
+    </FormScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs },
+  subtitle: { marginBottom: spacing.lg },
+  fields: { gap: spacing.xl },
+});

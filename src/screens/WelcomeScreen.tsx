@@ -1,0 +1,60 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Banner, Button, Screen, Text } from '../components/ui';
+import { WelcomeHero } from '../components/welcome/WelcomeHero';
+import { useHasSessionExpired } from '../hooks/useSession';
+import { useSignIn } from '../hooks/useSignIn';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../theme';
+
+export function WelcomeScreen(): ReactElement {
+  const { signIn, pendingPrompt, errorMessage } = useSignIn();
+  const hasSessionExpired = useHasSessionExpired();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
+  return (
+    <Screen hasTopInset={false}>
+      <StatusBar style="light" />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <WelcomeHero />
+        <View style={styles.introduction}>
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+            Your career starts with twenty cards a day
+          </Text>
+          <Text color="textSecondary">
+            Graduate jobs, internships and advice from the people who hire, picked for you.
+          </Text>
+        </View>
+        <View style={styles.actions}>
+          {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+          {errorMessage === null && hasSessionExpired && (
+            <Banner
+              tone="warning"
+              icon="time"
+              message="Your session expired. Sign in to pick up where you left off."
+            />
+          )}
+          <Button
+            label="Create account"
+            isSubmitting={pendingPrompt === 'create'}
+            disabled={pendingPrompt === 'login'}
+            onPress={() => signIn('create')}
+          />
+          <Button
+            label="Sign in"
+            variant="secondary"
+            isSubmitting={pendingPrompt === 'login'}
+            disabled={pendingPrompt === 'create'}
+            onPress={() => signIn('login')}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.xxl, paddingBottom: spacing.lg },
+  introduction: { gap: spacing.sm, paddingHorizontal: spacing.xxl },
+  actions: { gap: spacing.md, paddingHorizontal: spacing.xxl },
+});
