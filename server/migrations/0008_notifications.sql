@@ -1,5 +1,6 @@
 CREATE TABLE push_tokens (
-  session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   token text NOT NULL,
   platform text NOT NULL CHECK (platform IN ('ios', 'android')),
@@ -9,6 +10,7 @@ CREATE TABLE push_tokens (
 -- A token can be longer than a B-tree entry.
 CREATE UNIQUE INDEX push_tokens_token_index ON push_tokens (md5(token));
 CREATE INDEX push_tokens_user_index ON push_tokens (user_id);
+CREATE INDEX push_tokens_session_index ON push_tokens (session_id);
 
 -- A user without a row has every alert enabled.
 CREATE TABLE notification_preferences (

@@ -88,6 +88,13 @@ const reservedNames = new Set(
   ].map(normaliseName),
 );
 const domesticNames = new Set(cities.map((city) => `${city.countryCode} ${normaliseName(city.name)}`));
+const citiesByRegionId = groupCities('regionId');
+
+function groupCities(field: 'regionId' | 'countryCode'): Map<string, SourceCity[]> {
+  const groups = new Map<string, SourceCity[]>(cities.map((city) => [city[field], []]));
+  for (const city of cities) groups.get(city[field])?.push(city);
+  return groups;
+}
 
 function listNames(id: string, names: string[]): string[] {
   return [...new Set([...names, ...(overrides.aliases[id] ?? [])].map(normaliseName))].filter(Boolean);
@@ -128,8 +135,8 @@ function sumPopulation(areaCities: SourceCity[]): number {
 
 /** GeoNames numbers most regions, so their letter codes come from the ISO 3166-2 entry of the same name. */
 function buildRegionRows([id, sourceName]: [string, string]): AreaRow[] {
-  const regionCities = cities.filter((city) => city.regionId === id);
-  if (regionCities.length === 0) return [];
+  const regionCities = citiesByRegionId.get(id);
+  if (!regionCities) return [];
   const name = overrides.names[id] ?? sourceName;
   const names = listNames(id, [name, sourceName]);
   const codes = iso31662
@@ -139,8 +146,7 @@ function buildRegionRows([id, sourceName]: [string, string]): AreaRow[] {
   return [[id, name, sumPopulation(regionCities), regionCities[0].timeZone, names, codes]];
 }
 
-function buildCountryRow(id: string): AreaRow {
-  const countryCities = cities.filter((city) => city.countryCode === id);
+function buildCountryRow([id, countryCities]: [string, SourceCity[]]): AreaRow {
   const commonName = new Intl.DisplayNames('en-GB', { type: 'region' }).of(id) ?? id;
   const name = overrides.names[id] ?? commonName.replace('&', 'and');
   const translations = COUNTRY_NAME_LANGUAGES.flatMap(
@@ -156,9 +162,6 @@ function writeRows(fileName: string, rows: (AreaRow | CityRow)[]): void {
   writeFileSync(new URL(`../data/gazetteer/${fileName}`, import.meta.url), lines.join(''));
 }
 
-writeRows(
-  'countries.jsonl',
-  [...new Set(cities.map((city) => city.countryCode))].sort().map(buildCountryRow),
-);
+writeRows('countries.jsonl', [...groupCities('countryCode')].map(buildCountryRow));
 writeRows('regions.jsonl', [...regionNames].flatMap(buildRegionRows));
 writeRows('cities.jsonl', cities.map(buildCityRow));

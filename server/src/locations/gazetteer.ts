@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { isMajorCity } from './hierarchy.ts';
 import type { AreaRow, City, CityRow, Country, Location, Region } from './types.ts';
 
 /** Names and codes are normalised. */
@@ -10,6 +11,7 @@ export interface Gazetteer {
   namesByInitial: Map<string, string[]>;
   /** Keyed by `Math.floor(lat)`. */
   citiesByLatitude: Map<number, City[]>;
+  majorCitiesByCountry: Map<Country, City[]>;
 }
 
 function* readRows<Row>(fileName: string): Generator<Row> {
@@ -32,6 +34,7 @@ export function loadGazetteer(): Gazetteer {
   const areasByCode = new Map<string, Location[]>();
   const namesByInitial = new Map<string, string[]>();
   const citiesByLatitude = new Map<number, City[]>();
+  const majorCitiesByCountry = new Map<Country, City[]>();
 
   function getRegionCountry(regionId: string): Country {
     const country = countriesById.get(regionId.slice(0, 2));
@@ -71,9 +74,17 @@ export function loadGazetteer(): Gazetteer {
     };
     addToIndex(locationsByName, names, city);
     addToIndex(citiesByLatitude, [Math.floor(lat)], city);
+    if (isMajorCity(city)) addToIndex(majorCitiesByCountry, [country], city);
   }
 
   for (const name of locationsByName.keys()) addToIndex(namesByInitial, [name[0]], name);
 
-  return { countriesById, locationsByName, areasByCode, namesByInitial, citiesByLatitude };
+  return {
+    countriesById,
+    locationsByName,
+    areasByCode,
+    namesByInitial,
+    citiesByLatitude,
+    majorCitiesByCountry,
+  };
 }

@@ -1,8 +1,8 @@
 import type { Gazetteer } from './gazetteer.ts';
 import { getCountry, listWithAncestors } from './hierarchy.ts';
 import {
-  getLocationKey,
   getRemoteKey,
+  listJobKeys,
   listPhraseKeys,
   REMOTE_ANYWHERE_KEY,
   REMOTE_KEY,
@@ -13,6 +13,8 @@ import type { Location } from './types.ts';
 export interface JobLocation {
   /** Sorted. The job matches a `LocationQuery` that has one of them. */
   keys: string[];
+  /** Equal for two spellings of one location, such as "Palo Alto, CA" and "PALO ALTO, California". */
+  identity: string;
   /** The published country, or else that of the first location. */
   countryCode: string | null;
   isRemote: boolean;
@@ -40,17 +42,18 @@ export function resolveJobLocation(
   if (locations.length === 0 && publishedCountry) locations.push(publishedCountry);
 
   const firstLocation = locations.at(0);
-  const matchedLocations = locations.flatMap(listWithAncestors);
   const keys = [
-    ...matchedLocations.map(getLocationKey),
+    ...locations.flatMap((location) => listJobKeys(gazetteer, location)),
     ...(isRemote ? listRemoteKeys(locations, unresolvedWords) : []),
     ...listPhraseKeys(unresolvedWords),
   ];
+  const sortedKeys = [...new Set(keys)].sort();
   return {
-    keys: [...new Set(keys)].sort(),
+    keys: sortedKeys,
+    identity: sortedKeys.join(' '),
     countryCode: countryCode ?? (firstLocation ? getCountry(firstLocation).id : null),
     isRemote,
     timeZone: firstLocation?.timeZone ?? null,
-    names: [...new Set(matchedLocations.map((location) => location.name))],
+    names: [...new Set(locations.flatMap(listWithAncestors).map((location) => location.name))],
   };
 }

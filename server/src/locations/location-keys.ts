@@ -1,13 +1,37 @@
 // A job matches a location query when they have a key in common. Jobs store their keys, so the formats are fixed.
-import type { Country, Location } from './types.ts';
+import type { Gazetteer } from './gazetteer.ts';
+import { isMajorCity, listWithAncestors } from './hierarchy.ts';
+import { listNearbyCities, listNearbyMajorCities } from './nearby-cities.ts';
+import type { City, Country, Location } from './types.ts';
 
 const MAX_PHRASE_WORD_COUNT = 3;
+/** A job in "Singapore" resolves to the country, and is still near every part of it. */
+const CITY_STATE_CODES = ['GI', 'HK', 'MC', 'MO', 'SG'];
 
 export const REMOTE_KEY = 'remote';
 export const REMOTE_ANYWHERE_KEY = 'remote:anywhere';
 
 export function getLocationKey(location: Location): string {
   return `${location.kind}:${location.id}`;
+}
+
+/** Stands for the hundreds of towns around a major city, whose keys would make a query slow. */
+function getVicinityKey(majorCity: City): string {
+  return `near:${majorCity.id}`;
+}
+
+/** Returns the keys of a job in `location`. */
+export function listJobKeys(gazetteer: Gazetteer, location: Location): string[] {
+  const majorCities = location.kind === 'city' ? listNearbyMajorCities(gazetteer, location) : [];
+  return [...listWithAncestors(location).map(getLocationKey), ...majorCities.map(getVicinityKey)];
+}
+
+/** Returns the keys that match jobs near a city, or inside a region or country. */
+export function listQueryKeys(gazetteer: Gazetteer, location: Location): string[] {
+  if (location.kind !== 'city') return [getLocationKey(location)];
+  if (CITY_STATE_CODES.includes(location.country.id)) return [getLocationKey(location.country)];
+  if (isMajorCity(location)) return [getVicinityKey(location)];
+  return listNearbyCities(gazetteer, location).map(getLocationKey);
 }
 
 export function getRemoteKey(country: Country): string {

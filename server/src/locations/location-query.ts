@@ -5,16 +5,13 @@ import {
   getLocationKey,
   getPhraseKey,
   getRemoteKey,
+  listQueryKeys,
   REMOTE_ANYWHERE_KEY,
   REMOTE_KEY,
 } from './location-keys.ts';
-import { findNearestCity, getDistanceKm, listNearbyCities, NEARBY_RADIUS_KM } from './nearby-cities.ts';
+import { findNearestCity, isWithin, NEARBY_RADIUS_KM } from './nearby-cities.ts';
 import { normaliseName } from './normalise-name.ts';
 import { parseLocation, type ParsedLocation } from './parse-location.ts';
-import type { Location } from './types.ts';
-
-/** A job in "Singapore" resolves to the country, and is still near every part of it. */
-const CITY_STATE_CODES = ['GI', 'HK', 'MC', 'MO', 'SG'];
 
 /** Each list of keys matches the jobs that have one of them in `JobLocation.keys`. */
 export interface LocationQuery {
@@ -44,16 +41,9 @@ function parseWithCoordinates(
     parsedLabel.locations.length === 0
       ? findNearestCity(gazetteer, { lat, lng })
       : namesakes.find(
-          (namesake) => namesake.kind === 'city' && getDistanceKm({ lat, lng }, namesake) <= NEARBY_RADIUS_KM,
+          (namesake) => namesake.kind === 'city' && isWithin({ lat, lng }, namesake, NEARBY_RADIUS_KM),
         );
   return city ? { ...parsedLabel, locations: [city] } : parsedLabel;
-}
-
-function listMatchedLocations(gazetteer: Gazetteer, location: Location): Location[] {
-  if (location.kind !== 'city') return [location];
-  return CITY_STATE_CODES.includes(location.country.id)
-    ? [location.country]
-    : listNearbyCities(gazetteer, location);
 }
 
 function listUnresolvedKeys({ isRemote, unresolvedWords }: ParsedLocation): string[] {
@@ -84,8 +74,7 @@ export function resolveLocationQuery(
   // "Remote, UK" asks for remote jobs only; "London or remote" asks for London's jobs too.
   const onSiteKeys = locations
     .filter((location) => !isRemote || location.kind === 'city')
-    .flatMap((location) => listMatchedLocations(gazetteer, location))
-    .map(getLocationKey);
+    .flatMap((location) => listQueryKeys(gazetteer, location));
   return {
     keys: [...new Set(onSiteKeys), ...(isRemote ? remoteKeys : [])],
     remoteKeys,

@@ -5,6 +5,7 @@ export const NEARBY_RADIUS_KM = 40;
 const MAX_NEAREST_CITY_DISTANCE_KM = 500;
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+const KM_PER_LATITUDE_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** The haversine formula. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
@@ -14,12 +15,19 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(latTerm + lngScale * lngTerm));
 }
 
+export function isWithin(from: Coordinates, to: Coordinates, radiusKm: number): boolean {
+  // The difference in latitude excludes most cities without trigonometry.
+  return (
+    Math.abs(to.lat - from.lat) * KM_PER_LATITUDE_DEGREE <= radiusKm && getDistanceKm(from, to) <= radiusKm
+  );
+}
+
 function listCitiesWithin(gazetteer: Gazetteer, centre: Coordinates, radiusKm: number): City[] {
-  const radiusDegrees = radiusKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;
+  const radiusDegrees = radiusKm / KM_PER_LATITUDE_DEGREE;
   const cities: City[] = [];
   for (let lat = Math.floor(centre.lat - radiusDegrees); lat <= centre.lat + radiusDegrees; lat++) {
     const candidates = gazetteer.citiesByLatitude.get(lat) ?? [];
-    cities.push(...candidates.filter((city) => getDistanceKm(centre, city) <= radiusKm));
+    cities.push(...candidates.filter((city) => isWithin(centre, city, radiusKm)));
   }
   return cities;
 }
@@ -29,6 +37,11 @@ export function listNearbyCities(gazetteer: Gazetteer, centre: City): City[] {
   return listCitiesWithin(gazetteer, centre, NEARBY_RADIUS_KM).filter(
     (city) => city.country === centre.country,
   );
+}
+
+export function listNearbyMajorCities(gazetteer: Gazetteer, centre: City): City[] {
+  const majorCities = gazetteer.majorCitiesByCountry.get(centre.country) ?? [];
+  return majorCities.filter((city) => isWithin(centre, city, NEARBY_RADIUS_KM));
 }
 
 function findMinimum(cities: City[], getValue: (city: City) => number): City {
@@ -46,7 +59,7 @@ export function findNearestCity(gazetteer: Gazetteer, point: Coordinates): City 
     if (cities.length === 0) continue;
     const closestCity = findMinimum(cities, (city) => getDistanceKm(point, city));
     const neighbours = cities.filter(
-      (city) => city.country === closestCity.country && getDistanceKm(closestCity, city) <= NEARBY_RADIUS_KM,
+      (city) => city.country === closestCity.country && isWithin(closestCity, city, NEARBY_RADIUS_KM),
     );
     return findMinimum(neighbours, (city) => getDistanceKm(point, city) / Math.sqrt(city.population + 1));
   }

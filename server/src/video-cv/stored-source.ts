@@ -1,0 +1,51 @@
+import { CustomSource } from 'mediabunny';
+import type { StoredChunk } from './repository.ts';
+import type { VideoStorage } from './video-storage.ts';
+
+/** Distinguishes a storage fault, which is retried, from an invalid file, which is not. */
+export class StorageReadError extends Error {}
+
+async function locateChunks(videoStorage: VideoStorage, storageKeys: string[]): Promise<StoredChunk[]> {
+  const chunks: StoredChunk[] = [];
+  let offset = 0;
+  for (const storageKey of storageKeys) {
+    const sizeBytes = await videoStorage.getFileSize(storageKey);
+    chunks.push({ storageKey, offset, sizeBytes });
+    offset += sizeBytes;
+  }
+  return chunks;
+}
+
+/** `end` is exclusive. */
+async function readBytes(
+  videoStorage: VideoStorage,
+  chunks: StoredChunk[],
+  start: number,
+  end: number,
+): Promise<Uint8Array> {
+  const buffers: Uint8Array[] = [];
+  for (const { storageKey, offset, sizeBytes } of chunks) {
+    const range = { start: Math.max(start - offset, 0), end: Math.min(end - offset, sizeBytes) - 1 };
+    if (range.start > range.end) continue;
+    for await (const bytes of await videoStorage.readFile(storageKey, range)) buffers.push(bytes);
+  }
+  return Buffer.concat(buffers);
+}
+
+/** Presents an upload's chunks to mediabunny as one file. */
+export async function createStoredSource(
+  videoStorage: VideoStorage,
+  storageKeys: string[],
+): Promise<CustomSource> {
+  const chunks = await locateChunks(videoStorage, storageKeys);
+  return new CustomSource({
+    getSize: () => chunks.reduce((total, chunk) => total + chunk.sizeBytes, 0),
+    read: (start, end) =>
+      readBytes(videoStorage, chunks, start, end).catch((cause: unknown) => {
+        throw new StorageReadError(`Reading bytes ${start} to ${end} of an upload failed`, { cause });
+      }),
+    prefetchProfile: 'fileSystem',
+    // By default, a failed prefetch is an unhandled rejection. The read that needs those bytes reports its own error.
+    handleUnhandledError: () => undefined,
+  });
+}
