@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import request from 'supertest';
+import type { Schemas } from '../../src/api/types.ts';
+import { app, backOfficeHeaders, clock } from './server.ts';
+
+function buildCommonFields() {
+  return { id: randomUUID(), topics: ['finance'], publishedAt: clock.getNow().toISOString() };
+}
+
+export function buildInterview(overrides: Partial<Schemas['InterviewInput']> = {}) {
+  return {
+    ...buildCommonFields(),
+    leaderRole: 'Chief Financial Officer',
+    company: 'Halden Capital',
+    videoUrl: 'https://example.com/interview.mp4',
+    durationSec: 300,
+    ...overrides,
+  };
+}
+
+export function buildBlogPost(overrides: Partial<Schemas['BlogPostInput']> = {}) {
+  return {
+    ...buildCommonFields(),
+    title: 'My first week',
+    authorName: 'Priya Nair',
+    body: 'It went well.',
+    category: 'first-job',
+    ...overrides,
+  };
+}
+
+export function buildNewsArticle(overrides: Partial<Schemas['NewsArticleInput']> = {}) {
+  return {
+    ...buildCommonFields(),
+    headline: 'Graduate hiring rises',
+    summary: 'Vacancies grew last quarter.',
+    sourceName: 'The Ledger',
+    sourceUrl: 'https://example.com/article',
+    ...overrides,
+  };
+}
+
+export async function publishInsights<Item>(
+  collection: 'interviews' | 'blog-posts' | 'news-articles',
+  items: Item[],
+) {
+  await request(app).put(`/back-office/${collection}`).set(backOfficeHeaders).send({ items }).expect(200);
+  return items;
+}
+
+export async function publishInterview(overrides?: Partial<Schemas['InterviewInput']>) {
+  return (await publishInsights('interviews', [buildInterview(overrides)]))[0];
+}
+
+export async function publishBlogPost(overrides?: Partial<Schemas['BlogPostInput']>) {
+  return (await publishInsights('blog-posts', [buildBlogPost(overrides)]))[0];
+}
+
+export async function publishNewsArticle(overrides?: Partial<Schemas['NewsArticleInput']>) {
+  return (await publishInsights('news-articles', [buildNewsArticle(overrides)]))[0];
+}
+
+export async function withdrawBlogPost(postId: string) {
+  await request(app).delete(`/back-office/blog-posts/${postId}`).set(backOfficeHeaders).expect(204);
+}
