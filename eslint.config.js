@@ -44,5 +44,10 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  // React Navigation's getComponent and jest.mock factories load modules with require.
+  {
+    files: ['src/navigation/*.{ts,tsx}', 'test/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

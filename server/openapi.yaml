@@ -924,7 +924,7 @@ paths:
     put:
       operationId: uploadVideoCvChunk
       summary: Append at most 8 MiB
-      description: A wrong offset gets 409 `offset_mismatch` and changes nothing.
+      description: A wrong offset gets 409 `offset_mismatch` and changes nothing. An upload has at most 10,000 chunks.
       parameters:
         - { $ref: '#/components/parameters/Uuid' }
         - name: Upload-Offset
@@ -1599,6 +1599,7 @@ components:
     JobSearch:
       type: object
       description: The parameters of `GET /jobs`.
+      additionalProperties: false
       properties:
         q: { type: string, maxLength: 100 }
         kind: { $ref: '#/components/schemas/JobKind' }

@@ -1,14 +1,33 @@
 import { parseCronItems, run, type CronItem, type Runner, type TaskList } from 'graphile-worker';
+import { createAccountTasks } from './accounts/tasks.ts';
 import { createTaskLogger } from './database/task-queue.ts';
+import { createDeckTasks } from './deck/tasks.ts';
 import type { Dependencies } from './dependencies.ts';
+import { createJobAlertTasks } from './job-alerts/tasks.ts';
+import { createNotificationTasks } from './notifications/tasks.ts';
+import { createVideoCvTasks } from './video-cv/tasks.ts';
 
 const TASK_CONCURRENCY = 4;
 
 /** Times are UTC. graphile-worker enqueues each occurrence once, however many instances run. */
-const CRON_ITEMS: CronItem[] = [];
+const CRON_ITEMS: CronItem[] = [
+  // Every time zone's offset is a multiple of 15 minutes.
+  { task: 'schedule_deck_builds', match: '*/15 * * * *' },
+  { task: 'schedule_job_alert_checks', match: '*/15 * * * *' },
+  { task: 'retry_stuck_video_cvs', match: '* * * * *' },
+  { task: 'purge_expired_credentials', match: '17 * * * *' },
+  { task: 'purge_abandoned_uploads', match: '40 * * * *' },
+  { task: 'purge_old_decks', match: '40 3 * * *' },
+];
 
 export function createTaskList(dependencies: Dependencies): TaskList {
-  return {};
+  return {
+    ...createAccountTasks(dependencies),
+    ...createDeckTasks(dependencies),
+    ...createJobAlertTasks(dependencies),
+    ...createNotificationTasks(dependencies),
+    ...createVideoCvTasks(dependencies),
+  };
 }
 
 export function startWorker(dependencies: Dependencies): Promise<Runner> {

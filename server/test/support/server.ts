@@ -3,14 +3,18 @@ import { once } from 'node:events';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, generateDatabaseUrl } from '../../dev/databases.ts';
+import { createMemoryVideoStorage } from '../../dev/memory-video-storage.ts';
 import { createApp } from '../../src/app.ts';
 import { createPool } from '../../src/database/pool.ts';
 import { createTaskLogger, enqueueTask } from '../../src/database/task-queue.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
+import { loadGazetteer } from '../../src/locations/gazetteer.ts';
 import { createLogger } from '../../src/logger.ts';
 import { listTopics } from '../../src/topics/repository.ts';
 import { createTaskList } from '../../src/worker.ts';
 import { clock, START_TIME } from './clock.ts';
+import { mailer } from './mailer.ts';
+import { pushSender } from './push-sender.ts';
 
 export { clock };
 
@@ -22,10 +26,16 @@ const logger = createLogger({ write: (line) => logLines.push(line) });
 
 export const database = createPool(databaseUrl, logger);
 
+export const videoStorage = createMemoryVideoStorage();
+
 export const dependencies: Dependencies = {
   database,
   clock,
   logger,
+  gazetteer: loadGazetteer(),
+  mailer,
+  pushSender,
+  videoStorage,
   publicUrl: 'http://127.0.0.1:3000',
   redirectUris: ['com.graddeck.app://auth/callback'],
   backOfficeApiKey: 'test-back-office-key',
