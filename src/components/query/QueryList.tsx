@@ -1,0 +1,115 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, type FlatListProps, RefreshControl, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { hasQueryFailed, type ListQueryState } from '../../hooks/queryState';
+import { spacing } from '../../theme';
+import { NextPageFooter } from '../ui';
+import { QueryView } from './QueryView';
+
+interface QueryListProps<Item> extends Pick<FlatListProps<Item>, 'contentContainerStyle' | 'testID'> {
+  query: ListQueryState<Item>;
+  /** Completes "We couldn’t load …", such as "jobs" or "your feed". */
+  contentName: string;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the items. */
+  header?: ReactElement;
+  /** The list returns to its top when this changes, such as for a new search. */
+  scrollResetKey?: string;
+  keyExtractor: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+}
+
+/** A `QueryView` for lists, which adds the empty state, pull-to-refresh and infinite scroll. */
+export function QueryList<Item>({
+  query,
+  contentName,
+  skeleton,
+  emptyState,
+  header,
+  scrollResetKey,
+  renderItem,
+  contentContainerStyle,
+  ...listProps
+}: QueryListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const listRef = useRef<FlatList<Item>>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { nextPage } = query;
+  const contentStyle = [styles.content, contentContainerStyle];
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function fetchNextPage(): void {
+    // After a failure only Retry fetches, or the footer's layout change would repeat the request.
+    if (!query.isFetching && !hasQueryFailed(query) && !nextPage?.hasError) nextPage?.fetch();
+  }
+
+  return (
+    <QueryView
+      query={query}
+      contentName={contentName}
+      skeleton={
+        <View style={[contentStyle, styles.skeleton]}>
+          {header}
+          {skeleton}
+        </View>
+      }
+    >
+      {(items) => (
+        <FlatList
+          {...listProps}
+          ref={listRef}
+          data={items}
+          renderItem={({ item, index }) => renderItem(item, index)}
+          contentContainerStyle={contentStyle}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          onEndReached={fetchNextPage}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={
+            nextPage && (
+              <NextPageFooter
+                isLoading={nextPage.isFetching}
+                hasError={nextPage.hasError}
+                onRetry={nextPage.fetch}
+              />
+            )
+          }
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refreshList}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.surface}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
+  skeleton: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { hasQueryFailed, type QueryState } from '../../hooks/queryState';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { toApiError } from '../../services/api/apiError';
+import { spacing } from '../../theme';
+import { ErrorState } from '../ui';
+import { QueryNotice } from './QueryNotice';
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  /** Completes "We couldn’t load …", such as "this job" or "your deck". */
+  contentName: string;
+  skeleton: ReactNode;
+  /** Replaces the content after a 404. */
+  notFoundState?: ReactNode;
+  /** False when `children` positions its own `QueryNotice`, such as below a cover image. */
+  hasNotice?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's first load, failure, offline and content states. */
+export function QueryView<Data>({
+  query,
+  contentName,
+  skeleton,
+  notFoundState,
+  hasNotice = true,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const isOnline = useIsOnline();
+
+  if (notFoundState && toApiError(query.error).status === 404) return notFoundState;
+
+  if (query.data === undefined) {
+    if (!hasQueryFailed(query)) return skeleton;
+    const title = isOnline ? `We couldn’t load ${contentName}` : undefined;
+    return <ErrorState title={title} isOffline={!isOnline} onRetry={() => query.refetch()} />;
+  }
+
+  return (
+    <>
+      {hasNotice && <QueryNotice query={query} contentName={contentName} style={styles.notice} />}
+      {children(query.data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,3 @@
+export { QueryList } from './QueryList';
+export { QueryNotice } from './QueryNotice';
+export { QueryView } from './QueryView';

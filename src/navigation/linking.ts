@@ -1,0 +1,25 @@
+import { CommonActions, getStateFromPath, type NavigationAction } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { RootParamList } from './types';
+
+const PATHS_BY_ROUTE = {
+  JobDetail: 'jobs/:jobId',
+  Interview: 'interviews/:interviewId',
+  BlogPost: 'blog-posts/:blogPostId',
+  NewsArticle: 'news-articles/:newsArticleId',
+  Unlocks: 'unlocks',
+} satisfies Partial<Record<keyof RootParamList, string>>;
+
+/** Returns the action that opens `url` above the current screen, if `url` names a screen. */
+export function getDeepLinkAction(url: string): NavigationAction | undefined {
+  // The query string is dropped, so that a link cannot supply a route's `summary`.
+  const [path] = url.replace(createURL(''), '').split(/[?#]/);
+  try {
+    const route = getStateFromPath<RootParamList>(path, { screens: PATHS_BY_ROUTE })?.routes[0];
+    return route && CommonActions.navigate(route.name, route.params);
+  } catch {
+    // path has invalid percent-encoding.
+    return undefined;
+  }
+}

@@ -1,0 +1,18 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/baseApi';
+import { cacheReducers } from './cache/cacheReducers';
+import { persistSlice } from './persistence';
+import { sessionSlice } from './sessionSlice';
+import { isValidSettings, settingsSlice } from './settingsSlice';
+import { isValidSyncQueue, syncQueueSlice } from './sync/syncQueueSlice';
+
+export const rootReducer = combineReducers({
+  api: baseApi.reducer,
+  ...cacheReducers,
+  session: persistSlice(sessionSlice, { fields: ['userId'] }),
+  settings: persistSlice(settingsSlice, { isValid: isValidSettings }),
+  syncQueue: persistSlice(syncQueueSlice, { isValid: isValidSyncQueue }),
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
