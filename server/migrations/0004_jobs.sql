@@ -37,3 +37,27 @@ CREATE TABLE jobs (
 );
 
 CREATE INDEX jobs_duplicate_key_index ON jobs (duplicate_key);
+
+-- One row per job that is not withdrawn. src/jobs/search/lexemes.ts defines the lexemes.
+CREATE TABLE job_search_documents (
+  job_id text PRIMARY KEY REFERENCES jobs,
+  posted_at timestamptz(3) NOT NULL,
+  arrived_at timestamptz(3) NOT NULL,
+  lexemes tsvector NOT NULL
+  -- Searches read `lexemes` from many rows, so it stays inline and uncompressed where it fits.
+) WITH (toast_tuple_target = 8160);
+
+CREATE INDEX job_search_documents_newest_index ON job_search_documents (posted_at, job_id);
+CREATE INDEX job_search_documents_arrived_at_index ON job_search_documents (arrived_at);
+CREATE INDEX job_search_documents_lexemes_index ON job_search_documents USING gin (lexemes);
+
+-- Every word that has been indexed, for prefix completion and spelling correction.
+CREATE TABLE job_search_words (
+  word text COLLATE "C" PRIMARY KEY,
+  is_in_headline boolean NOT NULL,
+  -- The number of job versions that contained the word. It only ranks corrections, so it never decreases.
+  frequency bigint NOT NULL
+) WITH (fillfactor = 50);
+
+-- For levenshtein_less_equal. The extension is trusted, so it needs no superuser.
+CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;

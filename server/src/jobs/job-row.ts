@@ -34,8 +34,8 @@ function getClosingTime(deadline: string, timeZone: string): Date {
   return DateTime.fromISO(deadline, { zone: timeZone }).plus({ days: 1 }).startOf('day').toJSDate();
 }
 
-function buildDuplicateKey({ companyId, title, location }: Schemas['JobInput']): string {
-  const identity = JSON.stringify([companyId, splitWords(title), splitWords(location)]);
+function buildDuplicateKey({ companyId, title }: Schemas['JobInput'], jobLocation: JobLocation): string {
+  const identity = JSON.stringify([companyId, splitWords(title), jobLocation.identity]);
   return createHash('sha256').update(identity).digest('hex').slice(0, 32);
 }
 
@@ -53,7 +53,7 @@ export function buildJobRow(job: Schemas['JobInput'], jobLocation: JobLocation):
     deadline: job.deadline ?? null,
     closes_at: job.deadline ? getClosingTime(job.deadline, jobLocation.timeZone ?? FALLBACK_TIME_ZONE) : null,
     is_withdrawn: job.status === 'closed',
-    duplicate_key: buildDuplicateKey(job),
+    duplicate_key: buildDuplicateKey(job, jobLocation),
     kind: job.kind,
     topics: [...new Set(job.topics)],
     location_keys: jobLocation.keys,

@@ -68,3 +68,17 @@ export async function updateListingTimes(database: Queryable, duplicateKeys: str
     [duplicateKeys],
   );
 }
+
+/**
+ * Updates the planner's statistics whenever the catalogue has doubled. Autovacuum checks only once a
+ * minute, and until then statements keep the plans that suited a nearly empty table.
+ */
+export async function analyseGrownCatalogue(database: Queryable): Promise<void> {
+  const { rowCount } = await database.query(
+    `SELECT FROM pg_class
+     WHERE oid = 'jobs'::regclass
+       AND pg_relation_size(oid) / current_setting('block_size')::int > 2 * greatest(relpages, 10)`,
+  );
+  if (rowCount)
+    await database.query('ANALYZE (SKIP_LOCKED) companies, jobs, job_search_documents, job_search_words');
+}

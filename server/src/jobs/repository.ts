@@ -36,3 +36,12 @@ export async function findJobSummaries(
   );
   return rows.map((row) => row.summary);
 }
+
+/** Returns the IDs of the job and its duplicates, open or closed. */
+export async function listDuplicateIds(database: Queryable, jobId: string): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM jobs WHERE duplicate_key = (SELECT duplicate_key FROM jobs WHERE id = $1)',
+    [jobId],
+  );
+  return rows.map((row) => row.id);
+}

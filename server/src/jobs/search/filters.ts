@@ -1,0 +1,54 @@
+import type { Schemas } from '../../api/types.ts';
+import { DAY_MS } from '../../clock.ts';
+import type { Queryable } from '../../database/pool.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { resolveLocationQuery } from '../../locations/location-query.ts';
+import { findProfile } from '../../profiles/repository.ts';
+import { getFilterLexeme, type FilterName } from './lexemes.ts';
+import type { Viewer } from './repository.ts';
+import { matchAny, matchLexeme, type TsQuery } from './tsquery.ts';
+
+export type SearchDependencies = Pick<Dependencies, 'clock' | 'gazetteer'> & { database: Queryable };
+
+/** Everything that restricts a search, apart from its text. */
+export interface Filters {
+  viewer: Viewer;
+  queries: TsQuery[];
+  postedSince: Date | undefined;
+}
+
+export function matchFilter(filterName: FilterName, values: (string | boolean)[]): TsQuery {
+  return matchAny(values.map((value) => matchLexeme(getFilterLexeme(filterName, value))));
+}
+
+/** The user's own country decides between cities of the same name. */
+async function resolveLocationKeys(
+  { database, gazetteer }: SearchDependencies,
+  userId: string,
+  label: string,
+): Promise<string[]> {
+  const profile = await findProfile(database, userId);
+  const userCountryCode = profile && resolveLocationQuery(gazetteer, profile.location).countryCode;
+  return resolveLocationQuery(gazetteer, { label }, userCountryCode).keys;
+}
+
+export async function resolveFilters(
+  dependencies: SearchDependencies,
+  userId: string,
+  { companyId, location, topic, workMode, visaSponsorship, kind, postedWithin = 'any' }: Schemas['JobSearch'],
+): Promise<Filters> {
+  // The index tests conditions in order, so the most selective filters come first.
+  const queries: TsQuery[] = [];
+  if (companyId) queries.push(matchFilter('company', [companyId]));
+  if (location?.trim())
+    queries.push(matchFilter('location', await resolveLocationKeys(dependencies, userId, location)));
+  if (topic) queries.push(matchFilter('topic', [topic]));
+  if (workMode) queries.push(matchFilter('workMode', [workMode]));
+  if (visaSponsorship !== undefined) queries.push(matchFilter('visaSponsorship', [visaSponsorship]));
+  if (kind) queries.push(matchFilter('kind', [kind]));
+
+  const now = dependencies.clock.getNow();
+  const postedSince =
+    postedWithin === 'any' ? undefined : new Date(now.getTime() - Number(postedWithin) * DAY_MS);
+  return { viewer: { userId, now }, queries, postedSince };
+}

@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import type { Schemas } from '../../api/types.ts';
+import type { Queryable } from '../../database/pool.ts';
+import { timestampSchema } from '../../http/date-schemas.ts';
+import { buildPage, decodeCursor, PAGE_SIZE } from '../../http/pagination.ts';
+import { splitWords } from '../../text/split-words.ts';
+import { resolveFilters, type Filters, type SearchDependencies } from './filters.ts';
+import { TEXT_SCOPES, type TextScope } from './lexemes.ts';
+import { findNewestMatches } from './newest-matches.ts';
+import { countArrivedMatches, type ArrivalRange } from './repository.ts';
+import { correctSpelling } from './spelling.ts';
+import { canMatchAsPrefix } from './terms.ts';
+import { buildTextConditions, type SearchText } from './text-conditions.ts';
+import { matchAll, negateQuery, type TsQuery } from './tsquery.ts';
+
+const MIN_PREFIX_LENGTH = 4;
+
+const cursorSchema = z.object({
+  scope: z.enum(TEXT_SCOPES),
+  isLastWordPrefix: z.boolean(),
+  after: z.tuple([timestampSchema, z.string()]),
+});
+type Cursor = z.infer<typeof cursorSchema>;
+
+interface Match {
+  job: Schemas['JobSummary'];
+  cursor: Cursor;
+}
+
+/** Returns headline matches, then matches that need the full text, each newest first. */
+async function findRankedMatches(
+  database: Queryable,
+  filters: Filters,
+  text: SearchText,
+  limit: number,
+  cursor?: Cursor,
+): Promise<Match[]> {
+  const scopes: readonly TextScope[] = text.words.length > 0 ? TEXT_SCOPES : ['headline'];
+  const matches: Match[] = [];
+  const exclusions: TsQuery[] = [];
+  for (const scope of scopes) {
+    const { indexed, unindexed } = await buildTextConditions(database, text, scope);
+    const isOnEarlierPages = scope === 'headline' && cursor?.scope === 'fullText';
+    if (!isOnEarlierPages) {
+      const jobs = await findNewestMatches(database, {
+        ...filters,
+        conditions: { indexed: [...indexed, ...filters.queries], unindexed: [...unindexed, ...exclusions] },
+        after: cursor?.scope === scope ? cursor.after : undefined,
+        limit: limit - matches.length,
+      });
+      const { isLastWordPrefix } = text;
+      for (const job of jobs)
+        matches.push({ job, cursor: { scope, isLastWordPrefix, after: [job.postedAt, job.id] } });
+    }
+    if (matches.length === limit) break;
+    exclusions.push(negateQuery(matchAll([...indexed, ...unindexed])));
+  }
+  return matches;
+}
+
+/** A short last word is a prefix only when it has no matches as a whole word. The cursor keeps that choice. */
+async function findMatches(
+  database: Queryable,
+  filters: Filters,
+  query: string,
+  limit: number,
+  cursor?: Cursor,
+): Promise<Match[]> {
+  const words = splitWords(query);
+  if (words.length === 0 && query.trim() !== '') return [];
+  const search = (isLastWordPrefix: boolean): Promise<Match[]> =>
+    findRankedMatches(database, filters, { words, isLastWordPrefix }, limit, cursor);
+
+  const lastWord = words.at(-1);
+  if (!lastWord || !canMatchAsPrefix(lastWord)) return search(false);
+  if (lastWord.length >= MIN_PREFIX_LENGTH) return search(true);
+  if (cursor) return search(cursor.isLastWordPrefix);
+  const wholeWordMatches = await search(false);
+  return wholeWordMatches.length > 0 ? wholeWordMatches : search(true);
+}
+
+async function findSuggestion(database: Queryable, filters: Filters, query: string): Promise<string | null> {
+  const correctedQuery = await correctSpelling(database, query);
+  if (!correctedQuery) return null;
+  const matches = await findMatches(database, filters, correctedQuery, 1);
+  return matches.length > 0 ? correctedQuery : null;
+}
+
+export async function searchJobs(
+  dependencies: SearchDependencies,
+  userId: string,
+  { q = '', cursor: encodedCursor, ...search }: Schemas['JobSearch'] & { cursor?: string },
+): Promise<Schemas['JobPage']> {
+  const { database } = dependencies;
+  const cursor = decodeCursor(encodedCursor, cursorSchema);
+  const filters = await resolveFilters(dependencies, userId, search);
+  const matches = await findMatches(database, filters, q, PAGE_SIZE + 1, cursor);
+  const { items, nextCursor } = buildPage(matches, (match) => match.cursor);
+  return {
+    items: items.map((match) => match.job),
+    nextCursor,
+    suggestion: matches.length === 0 && !cursor ? await findSuggestion(database, filters, q) : null,
+  };
+}
+
+/** Counts the results of `search` with `arrivedAfter < arrived_at <= arrivedUntil`, up to `limit`. */
+export async function countArrivedJobs(
+  dependencies: SearchDependencies,
+  userId: string,
+  { q = '', ...search }: Schemas['JobSearch'],
+  arrivalRange: ArrivalRange,
+): Promise<number> {
+  const { database } = dependencies;
+  const filters = await resolveFilters(dependencies, userId, search);
+  // The search's first result shows whether it reads the last word as a prefix.
+  const firstMatch = (await findMatches(database, filters, q, 1)).at(0);
+  if (!firstMatch) return 0;
+
+  const text = { words: splitWords(q), isLastWordPrefix: firstMatch.cursor.isLastWordPrefix };
+  const { indexed, unindexed } = await buildTextConditions(database, text, 'fullText');
+  const conditions = { indexed: [...indexed, ...filters.queries], unindexed };
+  return countArrivedMatches(database, { ...filters, conditions }, arrivalRange);
+}

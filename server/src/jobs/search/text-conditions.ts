@@ -1,0 +1,83 @@
+import type { Queryable } from '../../database/pool.ts';
+import { splitWords } from '../../text/split-words.ts';
+import { listTopics } from '../../topics/repository.ts';
+import { getFilterLexeme, getTermLexeme, type TextScope } from './lexemes.ts';
+import type { Conditions } from './repository.ts';
+import { getTerm, listSynonyms } from './terms.ts';
+import { matchAll, matchAny, matchLexeme, matchPrefix, type TsQuery } from './tsquery.ts';
+import { listCompletions } from './vocabulary-repository.ts';
+
+/**
+ * The index finds a list of whole words much faster than a prefix, so a prefix is replaced by its
+ * completions. One with more completions than this is common, and is tested on the rows.
+ */
+export const MAX_COMPLETION_COUNT = 50;
+
+export interface SearchText {
+  words: string[];
+  isLastWordPrefix: boolean;
+}
+
+/** Returns the single terms that can replace two adjacent words: "fintech" for "fin tech", "hr" for "human resources". */
+function listJoinedTerms(words: string[]): string[][] {
+  if (words.length !== 2) return [];
+  return [
+    [getTerm(words.join(''))],
+    ...listSynonyms(words.map(getTerm)).filter((terms) => terms.length === 1),
+  ];
+}
+
+/** Returns the phrases that satisfy the word at `index`, each as terms that must all be present. */
+function listAlternatives(words: string[], index: number): string[][] {
+  const term = getTerm(words[index]);
+  return [
+    [term],
+    ...listSynonyms([term]),
+    ...listJoinedTerms(words.slice(Math.max(0, index - 1), index + 1)),
+    ...listJoinedTerms(words.slice(index, index + 2)),
+  ];
+}
+
+function matchPhrase(scope: TextScope, terms: string[]): TsQuery {
+  return matchAll(terms.map((term) => matchLexeme(getTermLexeme(scope, term))));
+}
+
+/** Topics can be renamed, so documents store their IDs and names are compared when searching. */
+function isTopicMatch(nameWords: string[], alternatives: string[][], prefix: string | undefined): boolean {
+  const nameTerms = nameWords.map(getTerm);
+  return (
+    alternatives.some((terms) => terms.every((term) => nameTerms.includes(term))) ||
+    (prefix !== undefined && nameWords.some((word) => word.startsWith(prefix)))
+  );
+}
+
+/** Returns one condition for each word. */
+export async function buildTextConditions(
+  database: Queryable,
+  { words, isLastWordPrefix }: SearchText,
+  scope: TextScope,
+): Promise<Conditions> {
+  const topics = scope === 'fullText' ? await listTopics(database) : [];
+  const conditions: Conditions = { indexed: [], unindexed: [] };
+
+  for (const [index, word] of words.entries()) {
+    const prefix = isLastWordPrefix && index === words.length - 1 ? word : undefined;
+    const completions = prefix
+      ? await listCompletions(database, prefix, scope, MAX_COMPLETION_COUNT + 1)
+      : [];
+    const alternatives = [
+      ...listAlternatives(words, index),
+      ...completions.map((completion) => [getTerm(completion)]),
+    ];
+    const queries = [
+      ...alternatives.map((terms) => matchPhrase(scope, terms)),
+      ...(scope === 'fullText' ? [matchLexeme(getFilterLexeme('locationName', word))] : []),
+      ...topics
+        .filter((topic) => isTopicMatch(splitWords(topic.name), alternatives, prefix))
+        .map((topic) => matchLexeme(getFilterLexeme('topic', topic.id))),
+    ];
+    if (completions.length <= MAX_COMPLETION_COUNT) conditions.indexed.push(matchAny(queries));
+    else conditions.unindexed.push(matchAny([...queries, matchPrefix(getTermLexeme(scope, word))]));
+  }
+  return conditions;
+}
