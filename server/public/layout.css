@@ -32,6 +32,8 @@ footer a {
 }
 
 .brand {
+  position: relative;
+  z-index: 1;
   display: flex;
   align-items: center;
   gap: 8px;
@@ -124,13 +126,19 @@ footer a {
 }
 
 .notice-page .cover {
-  height: clamp(220px, 44svh, 380px);
+  flex: 1;
+  min-height: 220px;
+  max-height: 560px;
+}
+
+.notice-page main {
+  flex: none;
 }
 
 .notice-page .cover-art {
   right: calc(50% - 0.5em);
-  bottom: calc(43% - 0.5em);
-  font-size: clamp(84px, 15svh, 128px);
+  bottom: calc(50% - 0.5em - 16px);
+  font-size: clamp(84px, 17svh, 144px);
 }
 
 .notice-page .button {

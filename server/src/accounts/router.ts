@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import type { ApiResponse } from '../api/types.ts';
+import { readUserData } from './export-repository.ts';
 import { deleteAccount, getAccount, resendConfirmationEmail, type AccountDependencies } from './service.ts';
 
 export function createAccountsRouter(dependencies: AccountDependencies): Router {
-  const { database } = dependencies;
+  const { database, clock } = dependencies;
   const router = Router();
 
   router.get('/me', async (_request, response: ApiResponse<'getAccount'>) => {
@@ -22,6 +23,11 @@ export function createAccountsRouter(dependencies: AccountDependencies): Router 
       response.status(204).end();
     },
   );
+
+  router.get('/me/export', async (_request, response: ApiResponse<'exportAccount'>) => {
+    const userData = await readUserData(database, response.locals.userId);
+    response.json({ exportedAt: clock.getNow().toISOString(), ...userData });
+  });
 
   return router;
 }

@@ -2,7 +2,12 @@ import OAuth2Server from '@node-oauth/oauth2-server';
 import express, { Router, type NextFunction, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { convertToHttpError } from '../http/error-handler.ts';
-import { createOAuthServer, throwOriginalError, type OAuthDependencies } from './oauth-server.ts';
+import {
+  createOAuthServer,
+  GRANT_TYPES,
+  throwOriginalError,
+  type OAuthDependencies,
+} from './oauth-server.ts';
 import { ACCESS_TOKEN_LIFETIME_MS, deleteSessionByToken } from './session-repository.ts';
 import { tokenSchema } from './tokens.ts';
 
@@ -49,6 +54,10 @@ export function createTokenRouter(dependencies: OAuthDependencies): Router {
   router.post(['/auth/token', '/auth/refresh'], parseFormBody, async (request, response) => {
     const { headers, method } = request;
     const body = parseParameters(grantSchema, request.body);
+    // The library would report another grant type as a missing client secret.
+    if (!GRANT_TYPES.includes(body.grant_type ?? '')) {
+      throw new OAuth2Server.UnsupportedGrantTypeError(`grant_type must be ${GRANT_TYPES.join(' or ')}`);
+    }
     const { accessToken, refreshToken, user } = await oauthServer
       .token(new OAuth2Server.Request({ headers, method, query: {}, body }), new OAuth2Server.Response())
       .catch(throwOriginalError);

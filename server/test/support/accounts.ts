@@ -1,10 +1,12 @@
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
+import request from 'supertest';
+import { onTestFinished } from 'vitest';
 import { insertUser, markEmailConfirmed } from '../../src/accounts/repository.ts';
 import { hashPassword } from '../../src/auth/passwords.ts';
 import { insertSession } from '../../src/auth/session-repository.ts';
 import { generateToken } from '../../src/auth/tokens.ts';
-import { clock, database } from './server.ts';
+import { app, clock, database } from './server.ts';
 
 export const PASSWORD = 'a valid test password';
 
@@ -32,4 +34,38 @@ export async function createAccount({ email = `${randomUUID()}@example.com`, isE
   assert(id, `${email} already has an account`);
   if (isEmailConfirmed) await markEmailConfirmed(database, id, clock.getNow());
   return { id, email, ...(await createSession(id)) };
+}
+
+export function fetchAccount(accessToken: string) {
+  return request(app).get('/me').auth(accessToken, { type: 'bearer' });
+}
+
+export async function countRows(tableName: string): Promise<number> {
+  const { rows } = await database.query(`SELECT count(*)::int AS "rowCount" FROM ${tableName}`);
+  return rows[0].rowCount;
+}
+
+/** Searches every column of every table, including those of the task queue. */
+export async function findTablesContaining(text: string) {
+  const { rows: tables } = await database.query<{ name: string }>(
+    `SELECT format('%I.%I', schemaname, tablename)::regclass::text AS name
+     FROM pg_tables WHERE schemaname IN ('public', 'graphile_worker') ORDER BY 1`,
+  );
+  const tableNames = [];
+  for (const { name } of tables) {
+    const { rowCount } = await database.query(
+      `SELECT FROM ${name} AS item WHERE strpos(item::text, $1) > 0 OR strpos(item::text, $2) > 0`,
+      [text, Buffer.from(text).toString('hex')],
+    );
+    if (rowCount) tableNames.push(name);
+  }
+  return tableNames;
+}
+
+/** Makes each statement on the table fail until the test ends. */
+export async function renameTableTemporarily(tableName: string) {
+  await database.query(`ALTER TABLE ${tableName} RENAME TO renamed_table`);
+  onTestFinished(async () => {
+    await database.query(`ALTER TABLE renamed_table RENAME TO ${tableName}`);
+  });
 }
