@@ -1,0 +1,23 @@
+import { Appearance } from 'react-native';
+import { FakePushService, type DevServices } from '../FakePushService';
+import { devSettings } from '../settings';
+import { browserHaptics, browserReminderScheduler } from './deviceLog';
+import { browserNotificationPermissions } from './notificationPermissions';
+import { browserTokenStorage } from './tokenStorage';
+
+// react-native-web lacks this function, which ThemeProvider calls.
+Appearance.setColorScheme = (colorScheme) => {
+  document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+};
+
+export function createBrowserServices(): DevServices {
+  return {
+    apiUrl: devSettings.apiUrl,
+    redirectUri: `${window.location.origin}/auth/callback`,
+    tokenStorage: browserTokenStorage,
+    haptics: browserHaptics,
+    pushService: new FakePushService(browserNotificationPermissions),
+    notificationPermissions: browserNotificationPermissions,
+    reminderScheduler: browserReminderScheduler,
+  };
+}

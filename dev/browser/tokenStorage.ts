@@ -1,0 +1,8 @@
+import type { TokenStorage } from '../../src/services/tokenStorage';
+import { STORAGE_KEYS } from '../storageKeys';
+
+export const browserTokenStorage: TokenStorage = {
+  loadTokens: async () => JSON.parse(localStorage.getItem(STORAGE_KEYS.tokens) ?? 'null'),
+  saveTokens: async (tokens) => localStorage.setItem(STORAGE_KEYS.tokens, JSON.stringify(tokens)),
+  clearTokens: async () => localStorage.removeItem(STORAGE_KEYS.tokens),
+};

@@ -1,0 +1,6 @@
+/** The stand-ins' AsyncStorage keys. In a browser they are localStorage keys, which Playwright also writes. */
+export const STORAGE_KEYS = {
+  tokens: 'dev:tokens',
+  notificationPermission: 'dev:notification-permission',
+  launchMessage: 'dev:launch-message',
+};
