@@ -1,0 +1,11 @@
+export { expect } from '@playwright/test';
+export * from './apiClient';
+export * from './backOffice';
+export * from './captureScreen';
+export * from './device';
+export * from './fixtures';
+export * from './gestures';
+export * from './hostedPages';
+export * from './mail';
+export * from './navigation';
+export * from './users';
