@@ -8,15 +8,21 @@ import type { AreaRow, CityRow } from '../src/locations/types.ts';
 
 const MIN_POPULATION = 10_000;
 const MIN_REGION_FIRST_POPULATION = 5_000;
-const MIN_ALIASED_POPULATION = 100_000;
+const MIN_ALIASED_POPULATION = 75_000;
 /** An alternate name is dropped when it is the main name of a foreign city of this size, or of any domestic one. */
 const MIN_RESERVED_NAME_POPULATION = 20_000;
 /** Historical, abandoned and destroyed settlements. */
 const EXCLUDED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
+/** Seats of a region or municipality. */
+const SEAT_FEATURE_CODES = ['PPLA', 'PPLA2'];
+/** GeoNames writes these countries' cities with macrons that their residents omit. */
+const ASCII_NAME_COUNTRY_CODES = ['BD', 'IN', 'JP', 'PK'];
 const COUNTRY_NAME_LANGUAGES = ['de', 'es', 'fr', 'it', 'ja', 'nl', 'pl', 'pt', 'zh'];
 /** Capitalised Latin or Cyrillic names, and CJK. Excludes airport codes and machine transliterations. */
 const ALTERNATE_NAME_PATTERN =
   /^(?=.*\p{Ll})\p{Lu}[\p{sc=Latin}\p{sc=Cyrillic} '.-]{3,}$|^[\p{sc=Han}\p{scx=Katakana}\p{sc=Hangul}]{2,}$/u;
+
+const ISO_NAME_SUFFIX_PATTERN = /,.*| Shi$| Sheng$/;
 
 interface SourceCity {
   id: string;
@@ -67,7 +73,8 @@ function isIncluded({ countryCode, featureCode, population }: SourceCity): boole
   const minPopulation = REGION_FIRST_COUNTRY_CODES.includes(countryCode)
     ? MIN_REGION_FIRST_POPULATION
     : MIN_POPULATION;
-  return population >= minPopulation || featureCode === 'PPLC';
+  const isSeatOfUnknownSize = population === 0 && SEAT_FEATURE_CODES.includes(featureCode);
+  return population >= minPopulation || isSeatOfUnknownSize || featureCode === 'PPLC';
 }
 
 const overrides: { names: Record<string, string>; aliases: Record<string, string[]> } = JSON.parse(
@@ -109,11 +116,13 @@ function isUnambiguousAlias(city: SourceCity, alias: string): boolean {
 }
 
 function buildCityRow(city: SourceCity): CityRow {
-  const name = overrides.names[city.id] ?? city.name;
+  const name =
+    overrides.names[city.id] ??
+    (ASCII_NAME_COUNTRY_CODES.includes(city.countryCode) ? city.asciiName : city.name);
   const aliases = (city.population >= MIN_ALIASED_POPULATION ? city.alternateNames : []).filter(
     (alias) => ALTERNATE_NAME_PATTERN.test(alias) && isUnambiguousAlias(city, normaliseName(alias)),
   );
-  const names = listNames(city.id, [name, city.asciiName, ...aliases]);
+  const names = listNames(city.id, [name, city.name, city.asciiName, ...aliases]);
   const row: CityRow = [
     city.id,
     name,
@@ -140,7 +149,11 @@ function buildRegionRows([id, sourceName]: [string, string]): AreaRow[] {
   const name = overrides.names[id] ?? sourceName;
   const names = listNames(id, [name, sourceName]);
   const codes = iso31662
-    .filter((division) => division.parent === id.slice(0, 2) && names.includes(normaliseName(division.name)))
+    .filter(
+      (division) =>
+        division.parent === id.slice(0, 2) &&
+        names.includes(normaliseName(division.name.replace(ISO_NAME_SUFFIX_PATTERN, ''))),
+    )
     .map((division) => division.code.slice(3).toLowerCase())
     .filter((code) => /^[a-z]{2,3}$/.test(code));
   return [[id, name, sumPopulation(regionCities), regionCities[0].timeZone, names, codes]];

@@ -1,4 +1,4 @@
-import { filterInside, getCountry, isInside, isMajorRegion } from './hierarchy.ts';
+import { filterInside, getCountry, isInside, isMajorCity, isMajorRegion } from './hierarchy.ts';
 import { isQualified, type Mention } from './mentions.ts';
 import type { Location } from './types.ts';
 import { CITY_FIRST_NAMES } from './vocabulary.ts';
@@ -16,13 +16,24 @@ function chooseByPopulation(
   return domestic && largest.population < domestic.population * FOREIGN_POPULATION_RATIO ? domestic : largest;
 }
 
-/** A country, then a major region, then the most populous. A region yields to a namesake city inside it. */
+function isNamedAfterCity(location: Location, namesakes: Location[]): boolean {
+  return (
+    location.kind === 'region' &&
+    namesakes.some((namesake) => isInside(namesake, location) || isMajorCity(namesake))
+  );
+}
+
+/** A country, then a major region, then the most populous.  */
 function chooseByName(candidates: Location[], preferredCountryCode: string | null): Location | undefined {
   return (
+    // In the US, "Georgia" is the state.
+    candidates.find(
+      (candidate) => isMajorRegion(candidate) && getCountry(candidate).id === preferredCountryCode,
+    ) ??
     candidates.find((candidate) => candidate.kind === 'country') ??
     chooseByPopulation(candidates.filter(isMajorRegion), preferredCountryCode) ??
     chooseByPopulation(
-      candidates.filter((area) => !candidates.some((candidate) => isInside(candidate, area))),
+      candidates.filter((candidate) => !isNamedAfterCity(candidate, candidates)),
       preferredCountryCode,
     )
   );

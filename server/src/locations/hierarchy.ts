@@ -4,6 +4,7 @@ import type { Country, Location } from './types.ts';
 export const REGION_FIRST_COUNTRY_CODES = ['US', 'CA', 'AU', 'GB'];
 
 const MIN_MAJOR_CITY_POPULATION = 250_000;
+const MIN_WORLD_CITY_POPULATION = 1_000_000;
 
 export function getCountry(location: Location): Country {
   return location.kind === 'country' ? location : location.country;
@@ -31,4 +32,9 @@ export function isMajorRegion(location: Location): boolean {
 
 export function isMajorCity(location: Location): boolean {
   return location.kind === 'city' && location.population >= MIN_MAJOR_CITY_POPULATION;
+}
+
+/** A city so well known that its name in a list does not mean a namesake. */
+export function isWorldCity(location: Location): boolean {
+  return location.kind === 'city' && location.population >= MIN_WORLD_CITY_POPULATION;
 }

@@ -34,7 +34,8 @@ function parseWithCoordinates(
 ): ParsedLocation {
   const parsedLabel = parseLocation(gazetteer, label, userCountryCode);
   if (typeof lat !== 'number' || typeof lng !== 'number') return parsedLabel;
-  if (parsedLabel.locations.some((location) => location.kind !== 'city')) return parsedLabel;
+  if (parsedLabel.isRemote || parsedLabel.locations.some((location) => location.kind !== 'city'))
+    return parsedLabel;
 
   const namesakes = gazetteer.locationsByName.get(normaliseName(label)) ?? [];
   const city =

@@ -6,13 +6,16 @@ import { findNearestCity } from './nearby-cities.ts';
 import { normaliseName } from './normalise-name.ts';
 import { parseLocation } from './parse-location.ts';
 import type { Coordinates, Location } from './types.ts';
+import { UNAMBIGUOUS_COUNTRY_CODES } from './vocabulary.ts';
 
 type Suggestion = Schemas['LocationSuggestion'];
 
 const MAX_SUGGESTION_COUNT = 8;
 /** Shorter text is more likely the start of a main name than a code, a small town or an alternate name. */
 const MIN_COMPLETE_NAME_LENGTH = 5;
-const AREA_POPULATION_DIVISOR = 10;
+/** Per inhabitant, people search less for a region or country than for a city, and less by an alternate name. */
+const AREA_WEIGHT = 0.1;
+const ALIAS_WEIGHT = 0.02;
 const MIN_REMOTE_PREFIX_LENGTH = 3;
 /** Countries where a city is customarily written with its state or province. */
 const REGION_LABEL_COUNTRY_CODES = ['US', 'CA', 'AU'];
@@ -34,9 +37,10 @@ function listLabels(location: Location): string[] {
     .join(', ');
   if (location.kind !== 'city') return [fullLabel];
   const shortLabel = `${location.name}, ${location.country.name}`;
-  return REGION_LABEL_COUNTRY_CODES.includes(location.country.id)
-    ? [fullLabel, shortLabel]
-    : [shortLabel, fullLabel];
+  const needsRegion =
+    REGION_LABEL_COUNTRY_CODES.includes(location.country.id) &&
+    !location.region?.name.startsWith(location.name);
+  return needsRegion ? [fullLabel, shortLabel] : [shortLabel, fullLabel];
 }
 
 /** Returns a label that resolves to `location`. The smaller of two namesakes in one region has none. */
@@ -60,20 +64,21 @@ function buildSuggestion(location: Location, label: string): Suggestion {
   };
 }
 
-/** Returns the locations that have one of `names`, the most likely first. */
-function listByName(gazetteer: Gazetteer, names: string[], userCountryCode: string | null): Location[] {
-  const getWeight = (location: Location): number => {
-    // People search for cities more often than for the regions and countries that outnumber them.
-    const population =
-      location.kind === 'city' ? location.population : location.population / AREA_POPULATION_DIVISOR;
-    return getCountry(location).id === userCountryCode ? population * FOREIGN_POPULATION_RATIO : population;
-  };
-  const locations = new Set(names.flatMap((name) => gazetteer.locationsByName.get(name) ?? []));
-  return [...locations].sort((first, second) => getWeight(second) - getWeight(first));
-}
-
 function hasLabelPrefix(location: Location, prefix: string): boolean {
   return listLabels(location).some((label) => normaliseName(label).startsWith(prefix));
+}
+
+function getWeight(location: Location, userCountryCode: string | null): number {
+  const kindWeight = location.kind === 'city' ? 1 : AREA_WEIGHT;
+  const countryWeight = getCountry(location).id === userCountryCode ? FOREIGN_POPULATION_RATIO : 1;
+  return location.population * kindWeight * countryWeight;
+}
+
+function sortByWeight(locations: Location[], getValue: (location: Location) => number): Location[] {
+  return locations
+    .map((location) => ({ location, weight: getValue(location) }))
+    .sort((first, second) => second.weight - first.weight)
+    .map(({ location }) => location);
 }
 
 /** Yields the locations that `text` can be the start of, the most likely first, some more than once. */
@@ -84,25 +89,27 @@ function* findMatches(
 ): Generator<Location> {
   const prefix = normaliseName(text);
   const names = gazetteer.namesByInitial.get(prefix[0]) ?? [];
-  const completions = listByName(
-    gazetteer,
-    names.filter((name) => name.startsWith(prefix)),
-    userCountryCode,
-  );
-  // In "london, ont", the name is complete and the region is not.
-  const completeNames = names.filter((name) => prefix[name.length] === ' ' && prefix.startsWith(name));
-  const resolvedLocations = parseLocation(gazetteer, text, userCountryCode).locations;
+  const listLocations = (isMatch: (name: string) => boolean): Location[] => [
+    ...new Set(names.filter(isMatch).flatMap((name) => gazetteer.locationsByName.get(name) ?? [])),
+  ];
+  const completions = listLocations((name) => name.startsWith(prefix));
+  const { locations, unresolvedWords } = parseLocation(gazetteer, text, userCountryCode);
 
-  if (prefix.length >= MIN_COMPLETE_NAME_LENGTH) yield* resolvedLocations;
-  else
-    yield* resolvedLocations.filter(
-      (location) => location.kind === 'country' && gazetteer.locationsByName.get(prefix)?.includes(location),
+  if (prefix.length < MIN_COMPLETE_NAME_LENGTH && !UNAMBIGUOUS_COUNTRY_CODES.has(prefix)) {
+    for (const completion of sortByWeight(completions, (location) => getWeight(location, userCountryCode))) {
+      if (hasLabelPrefix(completion, prefix) || locations.includes(completion)) yield completion;
+    }
+  } else {
+    if (unresolvedWords.length === 0) yield* locations;
+    // In "london, ont", the name is complete and the region is not.
+    const namesakes = listLocations((name) => prefix[name.length] === ' ' && prefix.startsWith(name));
+    yield* sortByWeight(
+      [...completions, ...namesakes.filter((location) => hasLabelPrefix(location, prefix))],
+      (location) =>
+        getWeight(location, userCountryCode) * (hasLabelPrefix(location, prefix) ? 1 : ALIAS_WEIGHT),
     );
-  for (const location of [...completions, ...listByName(gazetteer, completeNames, userCountryCode)]) {
-    if (hasLabelPrefix(location, prefix)) yield location;
   }
-  yield* resolvedLocations.filter((location) => completions.includes(location));
-  if (prefix.length >= MIN_COMPLETE_NAME_LENGTH) yield* completions;
+  yield* locations;
 }
 
 export function suggestLocations(

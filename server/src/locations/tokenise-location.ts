@@ -11,7 +11,7 @@ import {
 } from './vocabulary.ts';
 
 const MAX_PHRASE_WORD_COUNT = 7;
-const SEGMENT_SEPARATOR_PATTERN = /[,、/()[\]:>+–—]|\s-|-\s/;
+const SEGMENT_SEPARATOR_PATTERN = /[,、•/()[\]:>+–—]|\s-|-\s/;
 const UPPER_CASE_CODE_PATTERN = /\b[A-Z]{2,3}\b/g;
 
 export interface Token {

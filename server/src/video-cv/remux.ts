@@ -7,6 +7,7 @@ import {
   Mp4OutputFormat,
   Output,
   QTFF,
+  type EncodedPacket,
   type Source,
 } from 'mediabunny';
 import { API_LIMITS } from '../api/limits.generated.ts';
@@ -19,10 +20,16 @@ const DURATION_TOLERANCE_SEC = 1;
 
 export type RemuxResult = { content: Uint8Array[]; durationSec: number } | { failureReason: FailureReason };
 
-/** A truncated file still has the index of its frames, so the check reads the last frame. */
+/** A truncated file reads as a shorter video, but its index still lists the packet after the last readable one. */
 async function hasCompleteVideoTrack(input: Input): Promise<boolean> {
   const videoTrack = await input.getPrimaryVideoTrack();
-  return videoTrack !== null && (await new EncodedPacketSink(videoTrack).getPacket(Infinity)) !== null;
+  if (!videoTrack) return false;
+  const packetSink = new EncodedPacketSink(videoTrack);
+  let lastPacket: EncodedPacket | undefined;
+  for await (const packet of packetSink.packets()) lastPacket = packet;
+  return (
+    lastPacket !== undefined && (await packetSink.getNextPacket(lastPacket, { metadataOnly: true })) === null
+  );
 }
 
 async function remuxInput(input: Input): Promise<RemuxResult> {
@@ -39,7 +46,7 @@ async function remuxInput(input: Input): Promise<RemuxResult> {
     input,
     output,
     tracks: 'primary',
-    copy: { mode: 'forced' },
+    copy: { mode: 'forced', shiftTolerance: Infinity },
     // Replaces the camera's tags, which include its coordinates.
     tags: {},
     showWarnings: false,
