@@ -17,7 +17,7 @@ const JOB_KINDS: Schemas['JobKind'][] = ['job', 'internship'];
 // The range covers every timestamp that the API accepts, and none that PostgreSQL cannot read.
 const timeMsSchema = z.int().min(Date.UTC(999, 0)).max(Date.UTC(3001, 0));
 
-const cursorSchema = z.object({
+export const feedCursorSchema = z.object({
   scoredAtMs: timeMsSchema,
   after: z.object({
     score: z.number(),
@@ -42,7 +42,7 @@ export async function listFeed(
   viewer: Viewer,
   { nearMe = false, cursor }: { nearMe?: boolean; cursor?: string },
 ): Promise<Schemas['FeedPage']> {
-  const { scoredAtMs = viewer.now.getTime(), after } = decodeCursor(cursor, cursorSchema) ?? {};
+  const { scoredAtMs = viewer.now.getTime(), after } = decodeCursor(cursor, feedCursorSchema) ?? {};
   const topicMatches = await listTopicMatches(database, viewer.profile.topics);
   const sources = listSources(viewer, nearMe);
 
