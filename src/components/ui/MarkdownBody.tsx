@@ -1,16 +1,27 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import Markdown, { MarkdownIt, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import { Pressable, Text, View } from 'react-native';
+import Markdown, {
+  MarkdownIt,
+  type ASTNode,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
 import { isWebUrl } from '../../utils/isWebUrl';
 import { MarkdownImage } from './MarkdownImage';
 import { useBodyMarkdownStyles, useReaderMarkdownStyles } from './markdownStyles';
-import { Touchable } from './Touchable';
 
 // The `code` rule would turn indented lines of plain text into code blocks.
 const parser = MarkdownIt({ linkify: true }).disable('code');
-// A link or image with any other scheme stays plain text.
-parser.validateLink = isWebUrl;
+
+/** A link with any other scheme renders as plain text. */
+function isWebLink(node: ASTNode): boolean {
+  return (node.type === 'link' || node.type === 'blocklink') && isWebUrl(node.attributes.href);
+}
+
+function getLinkProps(node: ASTNode): { role?: 'link'; onPress?: () => void } {
+  return isWebLink(node) ? { role: 'link', onPress: () => openBrowserAsync(node.attributes.href) } : {};
+}
 
 const renderHeading: RenderFunction = (node, children, _ancestors, styles) => {
   const { marginTop, marginBottom } = styles[node.type];
@@ -43,15 +54,20 @@ const rules: RenderRules = {
       <View style={styles.listContent}>{children}</View>
     </View>
   ),
+  text: (node, _children, ancestors, styles, inheritedStyle) => (
+    <Text key={node.key} style={[inheritedStyle, ancestors.some(isWebLink) && styles.webLink]}>
+      {node.content}
+    </Text>
+  ),
   link: (node, children) => (
-    <Text key={node.key} role="link" onPress={() => openBrowserAsync(node.attributes.href)}>
+    <Text key={node.key} {...getLinkProps(node)}>
       {children}
     </Text>
   ),
   blocklink: (node, children) => (
-    <Touchable key={node.key} role="link" onPress={() => openBrowserAsync(node.attributes.href)}>
+    <Pressable key={node.key} {...getLinkProps(node)}>
       {children}
-    </Touchable>
+    </Pressable>
   ),
   image: (node) => (
     <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} />

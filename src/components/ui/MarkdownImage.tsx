@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii } from '../../theme';
+import { isWebUrl } from '../../utils/isWebUrl';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
@@ -11,7 +12,7 @@ export function MarkdownImage({ url, description }: { url: string; description: 
 
   return (
     <RemoteImage
-      url={url}
+      url={isWebUrl(url) ? url : null}
       accessible={description !== ''}
       accessibilityLabel={description}
       style={[styles.image, { aspectRatio }]}

@@ -9,7 +9,8 @@ interface TypeScale {
   blockGap: number;
 }
 
-// The keys are react-native-markdown-display's node types. Text styles cascade to descendant nodes.
+// The keys are react-native-markdown-display's node types. Text styles cascade to descendant nodes,
+// and an empty style removes the library's default.
 function buildMarkdownStyles({ colors }: Theme, scale: TypeScale): Record<string, TextStyle> {
   const majorHeading = {
     ...scale.majorHeading,
@@ -34,7 +35,8 @@ function buildMarkdownStyles({ colors }: Theme, scale: TypeScale): Record<string
     heading6: minorHeading,
     strong: { fontFamily: fontFamilies.bold },
     em: { fontFamily: fontFamilies.mediumItalic },
-    link: { color: colors.accent, textDecorationLine: 'underline' },
+    link: {},
+    webLink: { color: colors.accent, textDecorationLine: 'underline' },
     blockquote: {
       gap: scale.blockGap,
       paddingLeft: spacing.lg,

@@ -19,7 +19,7 @@ const ICONS_BY_TOPIC_ID = new Map<string, IconSet>([
   ['accounting', ['calculator', 'receipt', 'wallet']],
   ['law', ['library', 'document-text', 'shield-checkmark']],
   ['human-resources', ['people', 'id-card', 'chatbubbles']],
-  ['operations', ['cube', 'boat', 'git-network']],
+  ['operations', ['cube', 'boat', 'clipboard']],
   ['healthcare', ['medkit', 'pulse', 'bandage']],
   ['science', ['flask', 'planet', 'telescope']],
   ['sustainability', ['leaf', 'earth', 'sunny']],
