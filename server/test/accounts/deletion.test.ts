@@ -19,8 +19,9 @@ import {
 import { publishJob } from '../support/jobs.ts';
 import { sentMessages } from '../support/mailer.ts';
 import { app, backOfficeHeaders, runTasks, videoStorage } from '../support/server.ts';
+import { retryTasks } from '../support/task-retries.ts';
 import { createUser } from '../support/users.ts';
-import { createUserWithAllData, listUserTables, rescheduleFailedTasks } from './support.ts';
+import { createUserWithAllData, listUserTables } from './support.ts';
 
 async function deleteAccount({ authHeaders }: { authHeaders: Record<string, string> }) {
   await request(app).delete('/me').set(authHeaders).expect(204);
@@ -110,8 +111,7 @@ describe('delete_user_data', () => {
     await runTasks({ videoStorage: { ...videoStorage, deleteUserFiles } });
     expect(videoStorage.listKeys(user.id)).toHaveLength(1);
 
-    await rescheduleFailedTasks();
-    await runTasks();
+    await retryTasks();
 
     expect(videoStorage.listKeys(user.id)).toEqual([]);
   });

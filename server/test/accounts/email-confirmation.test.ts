@@ -5,7 +5,7 @@ import { createAccount, fetchAccount, findTablesContaining } from '../support/ac
 import { completeSignUp, EMAIL, receiveEmailLink, submitSignUp } from '../support/hosted-flow.ts';
 import { sentMessages } from '../support/mailer.ts';
 import { app, clock, dependencies, logLines, runTasks } from '../support/server.ts';
-import { rescheduleFailedTasks } from './support.ts';
+import { retryTasks } from '../support/task-retries.ts';
 
 it('signs a new user in before the address is confirmed', async () => {
   const tokens = await completeSignUp();
@@ -71,7 +71,7 @@ it('sends a valid link when a failed delivery is retried', async () => {
   const mailer = { sendMail: () => Promise.reject(new Error('SMTP delivery failed')) };
   expect(await runTasks({ mailer })).toEqual(['SMTP delivery failed']);
 
-  await rescheduleFailedTasks();
+  await retryTasks();
 
   const { path } = await receiveEmailLink();
   expect((await request(app).get(path)).status).toBe(200);

@@ -5,13 +5,6 @@ import { publishJobs } from '../support/jobs.ts';
 import { app, backOfficeHeaders, database } from '../support/server.ts';
 import { createUser } from '../support/users.ts';
 
-/** Makes failed tasks due, so that the next `runTasks` retries them. */
-export async function rescheduleFailedTasks() {
-  await database.query(
-    'SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), run_at => now())',
-  );
-}
-
 export async function listUserTables() {
   const { rows } = await database.query<{ name: string }>(
     `SELECT table_name AS name FROM information_schema.columns
