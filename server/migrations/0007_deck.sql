@@ -28,71 +28,79 @@ CREATE TABLE ranking_entries (
   -- The newest entries are read most, and an index-only scan skips the table only for vacuumed pages.
 ) WITH (autovacuum_vacuum_insert_scale_factor = 0.01);
 
-CREATE FUNCTION upsert_topic_set(item_topics text[]) RETURNS integer LANGUAGE plpgsql AS $$
-DECLARE
-  sorted_topics text[] := ARRAY(SELECT DISTINCT unnest(item_topics) ORDER BY 1);
-  topic_set_id integer;
-BEGIN
-  -- Serialises writers of the ranking index: concurrent batches that add the same rows could deadlock.
-  PERFORM pg_advisory_xact_lock(hashtext('ranking_index'));
-  SELECT id INTO topic_set_id FROM topic_sets WHERE topics = sorted_topics;
-  IF NOT FOUND THEN
-    INSERT INTO topic_sets (topics) VALUES (sorted_topics) RETURNING id INTO topic_set_id;
-  END IF;
-  RETURN topic_set_id;
-END $$;
+CREATE TYPE ranked_item AS (
+  item_type text,
+  item_id text,
+  scopes text[],
+  topics text[],
+  published_at timestamptz,
+  listed_from timestamptz,
+  listed_until timestamptz
+);
 
-CREATE FUNCTION get_job_scopes(kind text, location_keys text[]) RETURNS SETOF text LANGUAGE sql IMMUTABLE AS $$
-  SELECT kind UNION SELECT kind || ':' || unnest(location_keys)
+-- These two return a one-row set, because PostgreSQL inlines no scalar function that has a subquery.
+CREATE FUNCTION build_ranked_job(job jobs) RETURNS SETOF ranked_item LANGUAGE sql IMMUTABLE AS $$
+  SELECT 'job', job.id, job.kind || ARRAY(SELECT job.kind || ':' || unnest(job.location_keys)),
+    ARRAY(SELECT unnest(job.topics) ORDER BY 1), job.posted_at, job.listed_from, job.open_until
+  WHERE job.listed_from < job.open_until
 $$;
 
-CREATE FUNCTION index_job_ranking() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  set_id integer;
-BEGIN
-  IF TG_OP <> 'INSERT' THEN
-    set_id := upsert_topic_set(OLD.topics);
-    DELETE FROM ranking_entries
-    WHERE scope = ANY(ARRAY(SELECT * FROM get_job_scopes(OLD.kind, OLD.location_keys)))
-      AND (topic_set_id, published_at, item_type, item_id) = (set_id, OLD.posted_at, 'job', OLD.id);
-  END IF;
-  IF TG_OP <> 'DELETE' AND NEW.listed_from < NEW.open_until THEN
-    set_id := upsert_topic_set(NEW.topics);
-    WITH entries AS (
-      INSERT INTO ranking_entries (scope, topic_set_id, published_at, item_type, item_id, listed_from, listed_until)
-      SELECT scope, set_id, NEW.posted_at, 'job', NEW.id, NEW.listed_from, NEW.open_until
-      FROM get_job_scopes(NEW.kind, NEW.location_keys) AS scope
-      RETURNING scope, topic_set_id
-    )
-    INSERT INTO ranking_groups SELECT * FROM entries ON CONFLICT DO NOTHING;
-  END IF;
-  RETURN NULL;
-END $$;
+CREATE FUNCTION build_ranked_insight(insight insights) RETURNS SETOF ranked_item LANGUAGE sql IMMUTABLE AS $$
+  SELECT insight.item_type, insight.id, ARRAY[insight.item_type],
+    ARRAY(SELECT unnest(insight.topics) ORDER BY 1), insight.published_at,
+    '-infinity'::timestamptz, 'infinity'::timestamptz
+  WHERE NOT insight.is_withdrawn
+$$;
 
-CREATE TRIGGER index_job_ranking AFTER INSERT OR UPDATE OR DELETE ON jobs
-FOR EACH ROW EXECUTE FUNCTION index_job_ranking();
+CREATE FUNCTION delete_ranking_entries(items ranked_item[]) RETURNS void LANGUAGE sql AS $$
+  DELETE FROM ranking_entries AS entry
+  USING unnest(items) AS item JOIN topic_sets USING (topics)
+  WHERE entry.scope = ANY(item.scopes)
+    AND (entry.topic_set_id, entry.published_at, entry.item_id) = (topic_sets.id, item.published_at, item.item_id)
+$$;
 
-CREATE FUNCTION index_insight_ranking() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  set_id integer;
-BEGIN
-  IF TG_OP <> 'INSERT' THEN
-    set_id := upsert_topic_set(OLD.topics);
-    DELETE FROM ranking_entries
-    WHERE (scope, topic_set_id, published_at, item_type, item_id)
-      = (OLD.item_type, set_id, OLD.published_at, OLD.item_type, OLD.id);
-  END IF;
-  IF TG_OP <> 'DELETE' AND NOT NEW.is_withdrawn THEN
-    set_id := upsert_topic_set(NEW.topics);
+CREATE FUNCTION insert_ranking_entries(items ranked_item[]) RETURNS void LANGUAGE sql AS $$
+  -- Without this lock, a job batch and an insight batch that add the same topic sets could deadlock.
+  SELECT pg_advisory_xact_lock(hashtext('ranking_index'));
+
+  INSERT INTO topic_sets (topics) SELECT topics FROM unnest(items) EXCEPT SELECT topics FROM topic_sets;
+
+  WITH entries AS (
     INSERT INTO ranking_entries (scope, topic_set_id, published_at, item_type, item_id, listed_from, listed_until)
-    VALUES (NEW.item_type, set_id, NEW.published_at, NEW.item_type, NEW.id, '-infinity', 'infinity');
-    INSERT INTO ranking_groups VALUES (NEW.item_type, set_id) ON CONFLICT DO NOTHING;
+    SELECT unnest(scopes), topic_sets.id, published_at, item_type, item_id, listed_from, listed_until
+    FROM unnest(items) JOIN topic_sets USING (topics)
+    RETURNING scope, topic_set_id
+  )
+  INSERT INTO ranking_groups SELECT DISTINCT scope, topic_set_id FROM entries ON CONFLICT DO NOTHING;
+$$;
+
+CREATE FUNCTION index_jobs() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'UPDATE' THEN
+    PERFORM delete_ranking_entries(ARRAY(SELECT item FROM old_rows, build_ranked_job(old_rows) AS item));
   END IF;
+  PERFORM insert_ranking_entries(ARRAY(SELECT item FROM new_rows, build_ranked_job(new_rows) AS item));
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER index_insight_ranking AFTER INSERT OR UPDATE OR DELETE ON insights
-FOR EACH ROW EXECUTE FUNCTION index_insight_ranking();
+CREATE FUNCTION index_insights() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'UPDATE' THEN
+    PERFORM delete_ranking_entries(ARRAY(SELECT item FROM old_rows, build_ranked_insight(old_rows) AS item));
+  END IF;
+  PERFORM insert_ranking_entries(ARRAY(SELECT item FROM new_rows, build_ranked_insight(new_rows) AS item));
+  RETURN NULL;
+END $$;
+
+-- Jobs and insights are never deleted.
+CREATE TRIGGER index_inserted_jobs AFTER INSERT ON jobs
+REFERENCING NEW TABLE AS new_rows EXECUTE FUNCTION index_jobs();
+CREATE TRIGGER index_updated_jobs AFTER UPDATE ON jobs
+REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows EXECUTE FUNCTION index_jobs();
+CREATE TRIGGER index_inserted_insights AFTER INSERT ON insights
+REFERENCING NEW TABLE AS new_rows EXECUTE FUNCTION index_insights();
+CREATE TRIGGER index_updated_insights AFTER UPDATE ON insights
+REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows EXECUTE FUNCTION index_insights();
 
 CREATE TABLE decks (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
