@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobSummary } from '../../services/api/types';
+import { spacing } from '../../theme';
+import { formatCompanyAndLocation } from '../../utils/jobFormatting';
+import { CompanyLogo, Text } from '../ui';
+
+export function JobCardHeader({ job, isMuted }: { job: JobSummary; isMuted: boolean }): ReactElement {
+  return (
+    <View style={styles.header}>
+      <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} isMuted={isMuted} />
+      <View style={styles.text}>
+        <Text variant="cardTitle" color={isMuted ? 'textSecondary' : 'textPrimary'} numberOfLines={3}>
+          {job.title}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          {formatCompanyAndLocation(job)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The right padding keeps the text clear of the heart.
+  header: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.xxxl },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
+});
