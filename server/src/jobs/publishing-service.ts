@@ -3,6 +3,7 @@ import { assertKnownTopics, assertUniqueValues, createItemError } from '../back-
 import { insertMissingCompanies } from '../companies/repository.ts';
 import { runInTransaction } from '../database/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
+import type { Gazetteer } from '../locations/gazetteer.ts';
 import { resolveJobLocation } from '../locations/job-location.ts';
 import { buildJobRow } from './job-row.ts';
 import {
@@ -12,7 +13,7 @@ import {
   updateListingTimes,
   upsertJobs,
 } from './publishing-repository.ts';
-import { buildSearchDocument } from './search/document.ts';
+import { analyseJobs, type SearchableJob } from './search/document.ts';
 import { replaceSearchDocuments } from './search/indexing-repository.ts';
 import { addVocabulary } from './search/vocabulary-repository.ts';
 
@@ -28,9 +29,11 @@ function assertValidSalaries(jobs: Schemas['JobInput'][]): void {
   }
 }
 
-/** The "Remote" location filter also finds a job that states it only in `workMode`. */
-function getLocationText({ location, workMode }: Schemas['JobInput']): string {
-  return workMode === 'remote' ? `${location}; Remote` : location;
+function prepareJob(gazetteer: Gazetteer, job: Schemas['JobInput']): SearchableJob {
+  // The "Remote" location filter also finds a job that states it only in workMode.
+  const locationText = job.workMode === 'remote' ? `${job.location}; Remote` : job.location;
+  const jobLocation = resolveJobLocation(gazetteer, locationText, job.country);
+  return { row: buildJobRow(job, jobLocation), locationNames: jobLocation.names };
 }
 
 /** Upserts a batch in one transaction. An invalid job rejects the whole batch. */
@@ -41,8 +44,8 @@ export async function publishJobs(
   assertUniqueValues(jobs, 'id');
   assertValidSalaries(jobs);
   await assertKnownTopics(database, jobs);
-  const jobLocations = jobs.map((job) => resolveJobLocation(gazetteer, getLocationText(job), job.country));
-  const jobRows = jobs.map((job, index) => buildJobRow(job, jobLocations[index]));
+  const preparedJobs = jobs.map((job) => prepareJob(gazetteer, job));
+  const jobRows = preparedJobs.map(({ row }) => row);
   const companies = jobs.map((job) => ({ id: job.companyId, name: job.company }));
   const jobIds = jobs.map((job) => job.id);
 
@@ -54,11 +57,9 @@ export async function publishJobs(
     const changedIds = new Set(await upsertJobs(transaction, jobRows, clock.getNow()));
     await updateListingTimes(transaction, [...previousKeys, ...jobRows.map((row) => row.duplicate_key)]);
 
-    const documents = jobRows.flatMap((row, index) =>
-      changedIds.has(row.id) ? [buildSearchDocument(row, jobLocations[index].names)] : [],
-    );
+    const { documents, vocabulary } = analyseJobs(preparedJobs.filter(({ row }) => changedIds.has(row.id)));
     await replaceSearchDocuments(transaction, documents);
-    await addVocabulary(transaction, documents);
+    await addVocabulary(transaction, vocabulary);
     await analyseGrownCatalogue(transaction);
   });
 }

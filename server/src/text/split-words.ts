@@ -6,17 +6,23 @@ const MAX_WORD_LENGTH = 64;
 const CJK_LETTER = String.raw`[[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}]&&\p{L}]`;
 const WORD_CHARACTER = String.raw`[[\p{L}\p{N}]--${CJK_LETTER}]`;
 
+const CJK_PATTERN = new RegExp(CJK_LETTER, 'v');
 const WORD_PATTERN = new RegExp(
   [
-    String.raw`(?<cjkText>${CJK_LETTER}+)`,
+    String.raw`${CJK_LETTER}+`,
     // C++, C#, F# and .NET: the punctuation distinguishes them from other words.
     String.raw`c\+\+|[cf]#|\.net(?!${WORD_CHARACTER})`,
+    // R&D, M&A and AT&T, whose letters mean nothing alone.
+    String.raw`[a-z]{1,2}&[a-z](?![+#${WORD_CHARACTER}])`,
     String.raw`${WORD_CHARACTER}[${WORD_CHARACTER}\p{M}]*`,
   ].join('|'),
   'gv',
 );
 // Soft hyphens, zero-width joiners and emoji variation selectors.
 const INVISIBLE_CHARACTER_PATTERN = /(?!\u200b)\p{Default_Ignorable_Code_Point}/gu;
+
+// The dots of "U.S." and the spaces of "R & D".
+const INITIALS_PATTERN = /(?<![\p{L}\p{N}'’])[a-z](?:(?:\.[a-z])+| & [a-z])(?![\p{L}\p{N}+#])/gu;
 
 function splitBigrams(text: string): string[] {
   const letters = [...text];
@@ -28,11 +34,13 @@ function splitBigrams(text: string): string[] {
  * bigrams. A word never contains a space, a quote or a backslash.
  */
 export function splitWords(text: string): string[] {
-  const foldedText = foldText(text).replace(INVISIBLE_CHARACTER_PATTERN, '');
+  const foldedText = foldText(text)
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(INITIALS_PATTERN, (initials) => initials.replace(/[. ]/g, ''));
   const words: string[] = [];
-  for (const { 0: word, groups } of foldedText.matchAll(WORD_PATTERN)) {
-    if (groups?.cjkText) words.push(...splitBigrams(word));
-    else words.push(word.slice(0, MAX_WORD_LENGTH).toWellFormed());
+  for (const word of foldedText.match(WORD_PATTERN) ?? []) {
+    if (CJK_PATTERN.test(word)) splitBigrams(word).forEach((bigram) => words.push(bigram));
+    else words.push(word.length > MAX_WORD_LENGTH ? word.slice(0, MAX_WORD_LENGTH).toWellFormed() : word);
   }
   return words;
 }

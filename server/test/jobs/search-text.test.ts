@@ -33,6 +33,11 @@ describe('words', () => {
     ['news', 'News Reporter', ['New Graduate']],
     ['frontend', 'Front End Developer', ['Front Office Analyst']],
     ['front end', 'Frontend Developer', ['Front Office Analyst']],
+    ['M&A', 'M & A Analyst', ['Analyst, Boston MA']],
+    ['r d', 'R&D Analyst', []],
+    ['HR', 'HR Assistant', ['H&R Tax Assistant']],
+    ['C', 'C & C++ Developer', ['Analyst, Washington D.C.']],
+    ['J.P. Marlow', 'JPMarlow Analyst', []],
     ['phd', 'Ph.D. Researcher', []],
     ['HR', 'Human Resources Assistant', ['Human Rights Officer']],
     ['human resources', 'HR Assistant', ['Natural Resources Analyst']],
@@ -62,6 +67,12 @@ describe('words', () => {
     const [munichJob] = await publishJobs([{ location: 'München' }, { location: 'Vienna' }]);
 
     expect(await searchIds({ q: 'munich germany' })).toEqual([munichJob.id]);
+  });
+
+  it('matches the abbreviation of a country', async () => {
+    const [leedsJob] = await publishJobs([{ location: 'Leeds' }, { location: 'Chicago' }]);
+
+    expect(await searchIds({ q: 'uk analyst' })).toEqual([leedsJob.id]);
   });
 
   it('matches the current name of a topic', async () => {

@@ -6,6 +6,8 @@ it.each([
   ['enginer', 'engineer'],
   ['Sofware  Enginere', 'software engineer'],
   ['sofware engi', 'software engi'],
+  ['software jobs in london', 'software london'],
+  ['lodnon', 'london'],
   ['C++ enginer', 'c++ engineer'],
 ])('finds nothing for %j and suggests %j', async (q, suggestion) => {
   await publishJob({ title: 'C++ Software Engineer' });
@@ -30,6 +32,12 @@ it('makes no suggestion that has no results under the same filters', async () =>
   await publishJob({ title: 'Software Engineer', kind: 'job' });
 
   expect((await fetchPage({ q: 'enginer', kind: 'internship' })).suggestion).toBeNull();
+});
+
+it('makes no suggestion that changes two letters of a short word', async () => {
+  await publishJob({ company: 'Nuro' });
+
+  expect((await fetchPage({ q: 'nurse' })).suggestion).toBeNull();
 });
 
 it('makes no suggestion when the query has results', async () => {

@@ -3,23 +3,31 @@ import type { JobRow } from '../job-row.ts';
 import { getFilterLexeme, getPeriodLexeme, getTermLexeme, PERIOD_DURATIONS_MS } from './lexemes.ts';
 import { getTerm } from './terms.ts';
 
-const INNER_PUNCTUATION_PATTERN = /(?<=\p{L})[-‐‑.&'’](?=\p{L})/gu;
+const COMPOUND_PATTERN = /(?<!\p{L})\p{L}+(?:[-‐‑.'’]\p{L}+)+/gu;
 const HAN_CHARACTER_PATTERN = /\p{sc=Han}/gu;
+
+export interface SearchableJob {
+  row: JobRow;
+  /** The gazetteer's names, so that "munich" and "germany" find a job published in "München". */
+  locationNames: string[];
+}
 
 export interface SearchDocument {
   jobId: string;
-  headlineWords: Set<string>;
-  allWords: Set<string>;
   lexemes: string[];
+}
+
+export interface VocabularyEntry {
+  word: string;
+  term: string;
+  isInHeadline: boolean;
+  frequency: number;
 }
 
 /** Adds the forms that people also type: "ecommerce" for "e-commerce", and each Han character alone. */
 function listSearchableWords(text: string): string[] {
-  const joinedCompounds = text.split(/\s+/).flatMap((chunk) => {
-    const joinedChunk = chunk.replace(INNER_PUNCTUATION_PATTERN, '');
-    return joinedChunk === chunk ? [] : [joinedChunk];
-  });
-  return splitWords([text, ...joinedCompounds, ...(text.match(HAN_CHARACTER_PATTERN) ?? [])].join(' '));
+  const compounds = (text.match(COMPOUND_PATTERN) ?? []).map((compound) => compound.replace(/\P{L}/gu, ''));
+  return splitWords([text, ...compounds, ...(text.match(HAN_CHARACTER_PATTERN) ?? [])].join(' '));
 }
 
 function listFilterLexemes(job: JobRow): string[] {
@@ -33,16 +41,36 @@ function listFilterLexemes(job: JobRow): string[] {
   ];
 }
 
-/** `locationNames` are the gazetteer's, so that "munich" and "germany" find a job published in "München". */
-export function buildSearchDocument(job: JobRow, locationNames: string[]): SearchDocument {
-  const headlineWords = new Set(listSearchableWords(`${job.title} ${job.company_name} ${job.location}`));
-  const allWords = new Set([...headlineWords, ...listSearchableWords(job.description)]);
-  const lexemes = [
-    ...Array.from(headlineWords, (word) => getTermLexeme('headline', getTerm(word))),
-    ...Array.from(allWords, (word) => getTermLexeme('fullText', getTerm(word))),
-    ...splitWords(locationNames.join(' ')).map((word) => getFilterLexeme('locationName', word)),
-    ...listFilterLexemes(job),
-    ...PERIOD_DURATIONS_MS.map((durationMs) => getPeriodLexeme(durationMs, Date.parse(job.posted_at))),
-  ];
-  return { jobId: job.id, headlineWords, allWords, lexemes };
+/** Returns each job's document, and the distinct words of all the jobs. */
+export function analyseJobs(jobs: SearchableJob[]): {
+  documents: SearchDocument[];
+  vocabulary: VocabularyEntry[];
+} {
+  const documents: SearchDocument[] = [];
+  const entriesByWord = new Map<string, VocabularyEntry>();
+  for (const { row, locationNames } of jobs) {
+    const lexemes = [
+      ...listFilterLexemes(row),
+      ...splitWords(locationNames.join(' ')).map((word) => getFilterLexeme('locationName', getTerm(word))),
+      ...PERIOD_DURATIONS_MS.map((durationMs) => getPeriodLexeme(durationMs, Date.parse(row.posted_at))),
+    ];
+    const headlineWords = new Set(listSearchableWords(`${row.title} ${row.company_name} ${row.location}`));
+    for (const word of new Set([...headlineWords, ...listSearchableWords(row.description)])) {
+      const entry = entriesByWord.get(word) ?? {
+        word,
+        term: getTerm(word),
+        isInHeadline: false,
+        frequency: 0,
+      };
+      entriesByWord.set(word, entry);
+      entry.frequency += 1;
+      lexemes.push(getTermLexeme('fullText', entry.term));
+      if (headlineWords.has(word)) {
+        entry.isInHeadline = true;
+        lexemes.push(getTermLexeme('headline', entry.term));
+      }
+    }
+    documents.push({ jobId: row.id, lexemes });
+  }
+  return { documents, vocabulary: [...entriesByWord.values()] };
 }

@@ -16,7 +16,7 @@ export async function replaceSearchDocuments(
      JOIN jobs ON jobs.id = document."jobId"
      WHERE NOT jobs.is_withdrawn
      ORDER BY jobs.posted_at`,
-    [JSON.stringify(documents, ['jobId', 'lexemes'])],
+    [JSON.stringify(documents)],
   );
   // New entries go to an unsorted list that every search would read in full. This merges them in bulk.
   await database.query(`SELECT gin_clean_pending_list('job_search_documents_lexemes_index')`);

@@ -8,7 +8,7 @@ import { resolveFilters, type Filters, type SearchDependencies } from './filters
 import { TEXT_SCOPES, type TextScope } from './lexemes.ts';
 import { findNewestMatches } from './newest-matches.ts';
 import { countArrivedMatches, type ArrivalRange } from './repository.ts';
-import { correctSpelling } from './spelling.ts';
+import { correctQuery } from './spelling.ts';
 import { canMatchAsPrefix } from './terms.ts';
 import { buildTextConditions, type SearchText } from './text-conditions.ts';
 import { matchAll, negateQuery, type TsQuery } from './tsquery.ts';
@@ -80,7 +80,7 @@ async function findMatches(
 }
 
 async function findSuggestion(database: Queryable, filters: Filters, query: string): Promise<string | null> {
-  const correctedQuery = await correctSpelling(database, query);
+  const correctedQuery = await correctQuery(database, query);
   if (!correctedQuery) return null;
   const matches = await findMatches(database, filters, correctedQuery, 1);
   return matches.length > 0 ? correctedQuery : null;

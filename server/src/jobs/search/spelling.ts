@@ -2,16 +2,35 @@ import type { Queryable } from '../../database/pool.ts';
 import { foldText } from '../../text/fold-text.ts';
 import { findCorrection } from './vocabulary-repository.ts';
 
-const CORRECTABLE_WORD_PATTERN = /(?<![\p{L}\p{N}])\p{Ll}{4,30}(?![\p{L}\p{N}])/gu;
+const CORRECTABLE_WORD_PATTERN = /^\p{Ll}{4,30}$/u;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+/** People type these around their keywords, as in "marketing jobs in London". */
+const STOP_WORDS = new Set([
+  'job',
+  'jobs',
+  'role',
+  'roles',
+  'vacancies',
+  'in',
+  'at',
+  'near',
+  'for',
+  'and',
+  'the',
+]);
 
-/** Returns `text` with its misspelt words replaced, or undefined when it has none. */
-export async function correctSpelling(database: Queryable, text: string): Promise<string | undefined> {
-  const foldedText = foldText(text).replace(/\s+/g, ' ');
-  const correctionsByWord = new Map<string, string>();
-  for (const word of new Set(foldedText.match(CORRECTABLE_WORD_PATTERN))) {
-    const correction = await findCorrection(database, word, word.length > 4 ? 2 : 1);
-    if (correction) correctionsByWord.set(word, correction);
-  }
-  if (correctionsByWord.size === 0) return undefined;
-  return foldedText.replace(CORRECTABLE_WORD_PATTERN, (word) => correctionsByWord.get(word) ?? word);
+async function correctWord(database: Queryable, word: string): Promise<string> {
+  if (STOP_WORDS.has(word)) return '';
+  if (!CORRECTABLE_WORD_PATTERN.test(word)) return word;
+  return (await findCorrection(database, word, word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1)) ?? word;
+}
+
+/** Returns `query` without its typos and stop words, or undefined when it has neither. */
+export async function correctQuery(database: Queryable, query: string): Promise<string | undefined> {
+  const foldedQuery = foldText(query);
+  let correctedQuery = '';
+  // The capturing group keeps the separators, so that "c++" stays as typed.
+  for (const token of foldedQuery.split(/([^\p{L}\p{N}&]+)/u))
+    correctedQuery += await correctWord(database, token);
+  return correctedQuery === foldedQuery ? undefined : correctedQuery.replace(/\s+/g, ' ').trim();
 }

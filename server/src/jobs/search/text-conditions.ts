@@ -18,13 +18,11 @@ export interface SearchText {
   isLastWordPrefix: boolean;
 }
 
-/** Returns the single terms that can replace two adjacent words: "fintech" for "fin tech", "hr" for "human resources". */
+/** Returns the single terms that stand for two adjacent words, such as "fintech", "r&d" or "hr". */
 function listJoinedTerms(words: string[]): string[][] {
   if (words.length !== 2) return [];
-  return [
-    [getTerm(words.join(''))],
-    ...listSynonyms(words.map(getTerm)).filter((terms) => terms.length === 1),
-  ];
+  const abbreviations = listSynonyms(words.map(getTerm)).filter((terms) => terms.length === 1);
+  return [[getTerm(words.join(''))], ...(words[1].length === 1 ? [[words.join('&')]] : []), ...abbreviations];
 }
 
 /** Returns the phrases that satisfy the word at `index`, each as terms that must all be present. */
@@ -38,8 +36,12 @@ function listAlternatives(words: string[], index: number): string[][] {
   ];
 }
 
-function matchPhrase(scope: TextScope, terms: string[]): TsQuery {
-  return matchAll(terms.map((term) => matchLexeme(getTermLexeme(scope, term))));
+function matchTerm(scope: TextScope, term: string): TsQuery {
+  const lexemes = [
+    getTermLexeme(scope, term),
+    ...(scope === 'fullText' ? [getFilterLexeme('locationName', term)] : []),
+  ];
+  return matchAny(lexemes.map(matchLexeme));
 }
 
 /** Topics can be renamed, so documents store their IDs and names are compared when searching. */
@@ -65,13 +67,10 @@ export async function buildTextConditions(
     const completions = prefix
       ? await listCompletions(database, prefix, scope, MAX_COMPLETION_COUNT + 1)
       : [];
-    const alternatives = [
-      ...listAlternatives(words, index),
-      ...completions.map((completion) => [getTerm(completion)]),
-    ];
+    const alternatives = listAlternatives(words, index);
     const queries = [
-      ...alternatives.map((terms) => matchPhrase(scope, terms)),
-      ...(scope === 'fullText' ? [matchLexeme(getFilterLexeme('locationName', word))] : []),
+      ...alternatives.map((terms) => matchAll(terms.map((term) => matchTerm(scope, term)))),
+      ...completions.map((completion) => matchLexeme(getTermLexeme(scope, getTerm(completion)))),
       ...topics
         .filter((topic) => isTopicMatch(splitWords(topic.name), alternatives, prefix))
         .map((topic) => matchLexeme(getFilterLexeme('topic', topic.id))),

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../database/pool.ts';
-import type { SearchDocument } from './document.ts';
+import type { VocabularyEntry } from './document.ts';
 import type { TextScope } from './lexemes.ts';
 
 /** Listings contain typos too, so a word this rare is corrected to one that is much more frequent. */
@@ -9,23 +9,14 @@ const MIN_CORRECTION_FREQUENCY_RATIO = 20;
 /** Unlike LIKE, a range uses the index in a prepared statement. 1114111 is the last code point. */
 const STARTS_WITH_FIRST_PARAMETER = 'word >= $1 AND word < $1 || chr(1114111)';
 
-export async function addVocabulary(database: Queryable, documents: SearchDocument[]): Promise<void> {
-  const entriesByWord = new Map<string, { word: string; is_in_headline: boolean; frequency: number }>();
-  for (const { headlineWords, allWords } of documents) {
-    for (const word of allWords) {
-      const entry = entriesByWord.get(word) ?? { word, is_in_headline: false, frequency: 0 };
-      entry.is_in_headline ||= headlineWords.has(word);
-      entry.frequency += 1;
-      entriesByWord.set(word, entry);
-    }
-  }
+export async function addVocabulary(database: Queryable, entries: VocabularyEntry[]): Promise<void> {
   await database.query(
-    `INSERT INTO job_search_words AS words
-     SELECT * FROM json_populate_recordset(NULL::job_search_words, $1)
+    `INSERT INTO job_search_words AS words (word, is_in_headline, frequency)
+     SELECT * FROM json_to_recordset($1) AS entry (word text, "isInHeadline" boolean, frequency int)
      ON CONFLICT (word) DO UPDATE SET
        is_in_headline = words.is_in_headline OR excluded.is_in_headline,
        frequency = words.frequency + excluded.frequency`,
-    [JSON.stringify([...entriesByWord.values()])],
+    [JSON.stringify(entries)],
   );
 }
 
@@ -46,6 +37,14 @@ export async function listCompletions(
   return rows.map((row) => row.word);
 }
 
+/** Swapping two adjacent letters is one typing error, but a Levenshtein distance of two. */
+function listTranspositions(word: string): string[] {
+  const letters = [...word];
+  return letters
+    .slice(1)
+    .map((letter, index) => letters.toSpliced(index, 2, letter, letters[index]).join(''));
+}
+
 /** Returns the nearest indexed word with the same first letter, if `word` looks like a typo of it. */
 export async function findCorrection(
   database: Queryable,
@@ -63,10 +62,10 @@ export async function findCorrection(
            WHERE (SELECT frequency FROM typed) <= ${MAX_TYPO_FREQUENCY}
              AND frequency > (SELECT frequency FROM typed) * ${MIN_CORRECTION_FREQUENCY_RATIO}
              AND word >= left($1, 1) AND word < left($1, 1) || chr(1114111)
-             AND levenshtein_less_equal(word, $1, $2) <= $2
-           ORDER BY levenshtein(word, $1), frequency DESC, word
+             AND (word = ANY($3) OR levenshtein_less_equal(word, $1, $2) <= $2)
+           ORDER BY CASE WHEN word = ANY($3) THEN 1 ELSE levenshtein(word, $1) END, frequency DESC, word
            LIMIT 1`,
-    values: [word, maxEditDistance],
+    values: [word, maxEditDistance, listTranspositions(word)],
   });
   return rows.at(0)?.word;
 }
