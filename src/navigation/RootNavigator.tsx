@@ -1,8 +1,10 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { ErrorBoundary } from '../components/app/ErrorBoundary';
 import { SignedInEffects } from '../components/app/SignedInEffects';
-import { useAppSelector } from '../store/hooks';
+import { discardCachedData } from '../store/cache/discardCachedData';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSessionStage } from '../store/sessionStage';
 import { RootStack } from './RootStack';
 import type { RootParamList } from './types';
@@ -10,6 +12,7 @@ import { useDeepLinks } from './useDeepLinks';
 import { useNavigationTheme } from './useNavigationTheme';
 
 export function RootNavigator(): ReactElement {
+  const dispatch = useAppDispatch();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef<RootParamList>();
   const stage = useAppSelector(selectSessionStage);
@@ -23,15 +26,22 @@ export function RootNavigator(): ReactElement {
     setHasTabsRoute(navigation.getRootState()?.routeNames.includes('Tabs') ?? false);
   }
 
+  function resetAfterError(): void {
+    setHasTabsRoute(false);
+    dispatch(discardCachedData());
+  }
+
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      onReady={updateHasTabsRoute}
-      onStateChange={updateHasTabsRoute}
-    >
-      <RootStack stage={stage} />
-      {canNavigate && <SignedInEffects />}
-    </NavigationContainer>
+    <ErrorBoundary onReset={resetAfterError}>
+      <NavigationContainer
+        ref={navigation}
+        theme={theme}
+        onReady={updateHasTabsRoute}
+        onStateChange={updateHasTabsRoute}
+      >
+        <RootStack stage={stage} />
+        {canNavigate && <SignedInEffects />}
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** A captive portal answers with HTML; a 5xx comes from our server or its proxy, so the device is online. */
+const CAPTIVE_PORTAL_STATUS = 511;
+
+/** A captive portal answers with HTML or 511. Any other 5xx comes from our server or its proxy. */
 async function isApiResponse(response: Response): Promise<boolean> {
+  if (response.status === CAPTIVE_PORTAL_STATUS) return false;
   return response.status >= 500 || (response.headers.get('content-type') ?? '').includes('json');
 }
 

@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from './api/baseApi';
 import { cacheReducers } from './cache/cacheReducers';
 import { persistSlice } from './persistence';
+import { recentSearchesSlice } from './recentSearchesSlice';
 import { sessionSlice } from './sessionSlice';
 import { isValidSettings, settingsSlice } from './settingsSlice';
 import { isValidSyncQueue, syncQueueSlice } from './sync/syncQueueSlice';
@@ -10,6 +11,7 @@ import { isValidSyncQueue, syncQueueSlice } from './sync/syncQueueSlice';
 export const rootReducer = combineReducers({
   api: baseApi.reducer,
   ...cacheReducers,
+  recentSearches: persistUserSlice(recentSearchesSlice),
   session: persistSlice(sessionSlice, { fields: ['userId'] }),
   settings: persistSlice(settingsSlice, { isValid: isValidSettings }),
   syncQueue: persistSlice(syncQueueSlice, { isValid: isValidSyncQueue }),

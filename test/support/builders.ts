@@ -48,6 +48,8 @@ export const TOPICS: Topic[] = [
 ];
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+// The Swedish locale writes YYYY-MM-DD.
+const ISO_DATE_FORMAT = new Intl.DateTimeFormat('sv', { timeZone: 'Europe/London' });
 
 let idCount = 0;
 
@@ -224,7 +226,7 @@ export function buildDeckCard(
 /** Today's deck in the default time zone, with `cards` in the given order. */
 export function buildDeck(cards: DeckCard[] = [], overrides: Partial<Deck> = {}): Deck {
   return {
-    date: new Date().toLocaleDateString('sv', { timeZone: 'Europe/London' }),
+    date: ISO_DATE_FORMAT.format(Date.now()),
     cards: cards.map((card, position) => ({ ...card, position })),
     ...overrides,
   };

@@ -10,7 +10,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { USER_ID } from './builders';
 
-const events = new EventEmitter();
+const events = new EventEmitter().setMaxListeners(0);
 
 function subscribe<Payload>(eventName: string, listener: (payload: Payload) => void) {
   events.on(eventName, listener);

@@ -5,17 +5,14 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useSetting } from '../../hooks/useSetting';
-import { discardCachedData } from '../../store/cache/discardCachedData';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectSessionStatus } from '../../store/sessionSlice';
 import { fontAssets } from '../../theme';
 import { ToastHost } from '../ui/ToastHost';
-import { ErrorBoundary } from './ErrorBoundary';
 import { SystemBars } from './SystemBars';
 
 /** Holds the splash screen until the fonts and stored state are ready, then shows `children` in the theme. */
 export function AppShell({ children }: PropsWithChildren): ReactElement | null {
-  const dispatch = useAppDispatch();
   const [appearance] = useSetting('appearance');
   const isSessionRestored = useAppSelector((state) => selectSessionStatus(state) !== 'restoring');
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
@@ -30,7 +27,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement | null {
   return (
     <ThemeProvider mode={appearance}>
       <SystemBars />
-      <ErrorBoundary onReset={() => dispatch(discardCachedData())}>{children}</ErrorBoundary>
+      {children}
       <ToastHost />
     </ThemeProvider>
   );

@@ -12,6 +12,7 @@ interface QueryListProps<Item> extends Pick<FlatListProps<Item>, 'contentContain
   query: ListQueryState<Item>;
   /** Completes "We couldn’t load …", such as "jobs" or "your feed". */
   contentName: string;
+  offlineMessage?: string;
   skeleton: ReactElement;
   emptyState: ReactElement;
   /** Scrolls with the items. */
@@ -26,6 +27,7 @@ interface QueryListProps<Item> extends Pick<FlatListProps<Item>, 'contentContain
 export function QueryList<Item>({
   query,
   contentName,
+  offlineMessage,
   skeleton,
   emptyState,
   header,
@@ -60,6 +62,7 @@ export function QueryList<Item>({
     <QueryView
       query={query}
       contentName={contentName}
+      offlineMessage={offlineMessage}
       skeleton={
         <View style={[contentStyle, styles.skeleton]}>
           {header}

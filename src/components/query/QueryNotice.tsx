@@ -9,14 +9,20 @@ interface QueryNoticeProps {
   query: QueryState<unknown>;
   /** Completes "We couldn’t refresh …", such as "jobs" or "your deck". */
   contentName: string;
+  offlineMessage?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Explains why retained content may be out of date: the device is offline, or the last request failed. */
-export function QueryNotice({ query, contentName, style }: QueryNoticeProps): ReactElement | null {
+export function QueryNotice({
+  query,
+  contentName,
+  offlineMessage,
+  style,
+}: QueryNoticeProps): ReactElement | null {
   const isOnline = useIsOnline();
 
-  if (!isOnline) return <OfflineNotice style={style} />;
+  if (!isOnline) return <OfflineNotice message={offlineMessage} style={style} />;
   if (!hasQueryFailed(query)) return null;
   return (
     <RetryBanner

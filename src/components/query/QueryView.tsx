@@ -12,6 +12,8 @@ interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** Completes "We couldn’t load …", such as "this job" or "your deck". */
   contentName: string;
+  /** Replaces the default text of the offline notice. */
+  offlineMessage?: string;
   skeleton: ReactNode;
   /** Replaces the content after a 404. */
   notFoundState?: ReactNode;
@@ -24,6 +26,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   contentName,
+  offlineMessage,
   skeleton,
   notFoundState,
   hasNotice = true,
@@ -41,12 +44,19 @@ export function QueryView<Data>({
 
   return (
     <>
-      {hasNotice && <QueryNotice query={query} contentName={contentName} style={styles.notice} />}
+      {hasNotice && (
+        <QueryNotice
+          query={query}
+          contentName={contentName}
+          offlineMessage={offlineMessage}
+          style={styles.notice}
+        />
+      )}
       {children(query.data)}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

@@ -26,9 +26,10 @@ function selectSendableEntry(state: RootState): QueueEntry | undefined {
 /** Returns the queries that `change` affects in a way that the device cannot predict. */
 function getAffectedTags(change: Change): TagType[] {
   if (change.type === 'saveApplication' || change.type === 'deleteApplication') return ['Deck', 'Feed'];
-  if (change.type === 'saveCardState' && [change.state, change.card.state].includes('dismissed'))
-    return ['Feed'];
-  return [];
+  if (change.type !== 'saveCardState') return [];
+  if (change.state === 'dismissed' || change.card.state === 'dismissed') return ['Feed'];
+  // An undo keeps an item that was already saved before the swipe.
+  return change.card.state === 'saved' ? ['Favourites', 'SavedInsights'] : [];
 }
 
 /** Resolves to false when `entry` stays in the queue for a retry. */

@@ -54,6 +54,6 @@ export function isValidSyncQueue({ changesByUserId }: SyncQueueState): boolean {
   return Object.values(changesByUserId).every(
     (changes) =>
       Array.isArray(changes) &&
-      changes.every((change) => change?.type && REQUIRED_FIELD_BY_TYPE[change.type] in change),
+      changes.every((change) => change?.type && Reflect.get(change, REQUIRED_FIELD_BY_TYPE[change.type])),
   );
 }

@@ -12,8 +12,11 @@ import { savedHandlers } from './savedHandlers';
 import { buildServerData, type ServerData } from './serverData';
 import { type Handler, type Handlers, RawResponse, type RecordedRequest, type Route } from './types';
 
+const patternsByRoute: Record<string, RegExp> = {};
+
 function matchRoute(route: string, requestLine: string) {
-  return new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`).exec(requestLine);
+  patternsByRoute[route] ??= new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
+  return patternsByRoute[route].exec(requestLine);
 }
 
 function parseBody({ data, headers }: InternalAxiosRequestConfig) {
