@@ -4,7 +4,7 @@ info:
   version: 0.1.0
   description:
     A paginated list has 20 items a page. An empty query parameter counts as omitted. A JSON body is
-    limited to 64 KiB, or 64 MiB under /back-office. No string may contain NUL or a lone surrogate.
+    limited to 64 KiB, or 64 MiB under /back-office. No string may contain NUL or a lone surrogate. Dates are in the years 1000 to 2999.
 servers: [{ url: / }]
 security: [{ accessToken: [] }]
 paths:
