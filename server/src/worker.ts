@@ -1,5 +1,7 @@
-import { parseCronItems, run, type CronItem, type Runner, type TaskList } from 'graphile-worker';
+import { parseCronItems, run, type CronItem, type Runner, type Task, type TaskList } from 'graphile-worker';
 import { createAccountTasks } from './accounts/tasks.ts';
+import { isDatabaseUnavailable, waitForDatabase } from './database/availability.ts';
+import type { Database } from './database/pool.ts';
 import { createTaskLogger } from './database/task-queue.ts';
 import { createDeckTasks } from './deck/tasks.ts';
 import type { Dependencies } from './dependencies.ts';
@@ -30,13 +32,31 @@ export function createTaskList(dependencies: Dependencies): TaskList {
   };
 }
 
+/** graphile-worker records a task's outcome once; if that fails, the task stays locked for four hours. */
+function deferOutcome(task: Task, database: Database): Task {
+  return async (payload, helpers) => {
+    try {
+      await task(payload, helpers);
+    } finally {
+      await waitForDatabase(database, helpers.abortSignal);
+    }
+  };
+}
+
 export function startWorker(dependencies: Dependencies): Promise<Runner> {
+  const { database, logger } = dependencies;
+  const tasks = Object.entries(createTaskList(dependencies));
+  // graphile-worker does not await the statement that records an outcome.
+  process.on('unhandledRejection', (error) => {
+    if (!isDatabaseUnavailable(error)) throw error;
+    logger.error({ err: error }, "Could not record a task's outcome");
+  });
   return run({
-    pgPool: dependencies.database,
-    taskList: createTaskList(dependencies),
+    pgPool: database,
+    taskList: Object.fromEntries(tasks.map(([name, task]) => [name, task && deferOutcome(task, database)])),
     parsedCronItems: parseCronItems(CRON_ITEMS),
     concurrency: TASK_CONCURRENCY,
     noHandleSignals: true,
-    logger: createTaskLogger(dependencies.logger),
+    logger: createTaskLogger(logger),
   });
 }
