@@ -42,7 +42,11 @@ export function createAppStore(services: Services): AppStoreHandle {
       })
         .prepend(middleware)
         .concat(baseApi.middleware),
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+    // By default, a response would render one animation frame later.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({
+        autoBatch: { type: 'callback', queueNotification: (notify) => void Promise.resolve().then(notify) },
+      }),
   });
   const persistor = persistStore(store, null, () => void store.dispatch(restoreSession()));
 

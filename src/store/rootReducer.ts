@@ -2,7 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/baseApi';
 import { cacheReducers } from './cache/cacheReducers';
-import { persistSlice } from './persistence';
+import { persistSlice, persistUserSlice } from './persistence';
 import { recentSearchesSlice } from './recentSearchesSlice';
 import { sessionSlice } from './sessionSlice';
 import { isValidSettings, settingsSlice } from './settingsSlice';
