@@ -1,6 +1,7 @@
 import type { TaskList } from 'graphile-worker';
 import { enqueueTask } from '../database/task-queue.ts';
 import { runInTransaction } from '../database/transaction.ts';
+import { lockCatalogue } from '../jobs/publishing-repository.ts';
 import { countArrivedJobs } from '../jobs/search/service.ts';
 import { enqueuePushMessage } from '../notifications/service.ts';
 import { claimDueAlerts, listAlertTimeZones, listDueUsers } from './daily-message-repository.ts';
@@ -31,9 +32,14 @@ export function createJobAlertTasks({ database, clock, gazetteer }: JobAlertDepe
   }
 
   // The claim and the message commit together, so a retry or a second instance sends nothing twice.
-  function checkJobAlerts({ userId, messageDate }: GraphileWorker.Tasks['check_job_alerts']): Promise<void> {
+  async function checkJobAlerts({
+    userId,
+    messageDate,
+  }: GraphileWorker.Tasks['check_job_alerts']): Promise<void> {
     const now = clock.getNow();
-    return runInTransaction(database, async (transaction) => {
+    // A batch takes its arrival time before it commits. Acquiring its lock waits for that commit.
+    await lockCatalogue(database);
+    await runInTransaction(database, async (transaction) => {
       const matches: AlertMatch[] = [];
       for (const { search, arrivedAfter } of await claimDueAlerts(transaction, userId, messageDate, now)) {
         const range = { arrivedAfter, arrivedUntil: now, limit: MAX_NEW_JOB_COUNT };
