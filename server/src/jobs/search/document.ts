@@ -1,6 +1,6 @@
 import { splitWords } from '../../text/split-words.ts';
 import type { JobRow } from '../job-row.ts';
-import { getFilterLexeme, getPeriodLexeme, getTermLexeme, PERIOD_DURATIONS_MS } from './lexemes.ts';
+import { getFilterLexeme, getTermLexeme } from './lexemes.ts';
 import { getTerm } from './terms.ts';
 
 const COMPOUND_PATTERN = /(?<!\p{L})\p{L}+(?:[-‐‑.'’]\p{L}+)+/gu;
@@ -52,7 +52,6 @@ export function analyseJobs(jobs: SearchableJob[]): {
     const lexemes = [
       ...listFilterLexemes(row),
       ...splitWords(locationNames.join(' ')).map((word) => getFilterLexeme('locationName', getTerm(word))),
-      ...PERIOD_DURATIONS_MS.map((durationMs) => getPeriodLexeme(durationMs, Date.parse(row.posted_at))),
     ];
     const headlineWords = new Set(listSearchableWords(`${row.title} ${row.company_name} ${row.location}`));
     for (const word of new Set([...headlineWords, ...listSearchableWords(row.description)])) {

@@ -1,5 +1,6 @@
 import type { Queryable } from '../../database/pool.ts';
 import type { SearchDocument } from './document.ts';
+import { buildPeriodLexemeSql, PERIOD_LENGTHS_SQL } from './lexemes.ts';
 
 /** Replaces the documents of jobs that are already stored. A withdrawn job is left without one. */
 export async function replaceSearchDocuments(
@@ -11,7 +12,9 @@ export async function replaceSearchDocuments(
   // Rows of one period are written next to each other, which lets an index scan skip the other periods.
   await database.query(
     `INSERT INTO job_search_documents (job_id, posted_at, arrived_at, lexemes)
-     SELECT jobs.id, jobs.posted_at, jobs.arrived_at, array_to_tsvector(document.lexemes)
+     SELECT jobs.id, jobs.posted_at, jobs.arrived_at, array_to_tsvector(
+       document.lexemes || ARRAY(SELECT ${buildPeriodLexemeSql('jobs.posted_at')} FROM ${PERIOD_LENGTHS_SQL})
+     )
      FROM json_to_recordset($1) AS document ("jobId" text, lexemes text[])
      JOIN jobs ON jobs.id = document."jobId"
      WHERE NOT jobs.is_withdrawn

@@ -1,10 +1,11 @@
 import type { Schemas } from '../../api/types.ts';
 import type { Queryable } from '../../database/pool.ts';
 import { buildJobSummarySql, buildListedCondition, buildNotHiddenCondition } from '../job-sql.ts';
+import { buildPeriodLexemeSql, buildPeriodStartSql, PERIOD_LENGTHS_SQL } from './lexemes.ts';
 import { matchAll, type TsQuery } from './tsquery.ts';
 
 /** A search reads this many of the newest documents in order, before it uses the lexeme index. */
-export const SCANNED_DOCUMENT_COUNT = 500;
+export const SCANNED_DOCUMENT_COUNT = 250;
 
 /** A job matches when its document satisfies every query. */
 export interface Conditions {
@@ -19,102 +20,98 @@ export interface Viewer {
   now: Date;
 }
 
-/** A position in the newest-first order. */
-export type Keyset = [postedAt: string, jobId: string];
-
-/** `start` is inclusive and older than `end`, which is exclusive. */
-export interface KeysetRange {
-  start: Keyset;
-  end: Keyset;
-}
-
-export interface RangeRequest {
+export interface MatchCriteria {
   viewer: Viewer;
   conditions: Conditions;
-  range: KeysetRange;
+  postedSince?: Date;
+}
+
+export interface PageRequest {
+  /** The last job of the previous page. */
+  after?: [postedAt: string, jobId: string];
   limit: number;
 }
 
-const IN_RANGE_CONDITION = '(posted_at, job_id) >= ($4, $5) AND (posted_at, job_id) < ($6, $7)';
+/**
+ * The lexeme index returns matches in no order, and sorting every match of a common term is slow. So this
+ * statement scans the newest documents, then looks older ones up in time windows of growing length, then
+ * looks up the rest. PostgreSQL runs these steps in order and stops at the limit, so the rows that it reads
+ * depend on the limit and not on the size of the catalogue. An outer ORDER BY would run every step.
+ *
+ * The planner overestimates the matches of common terms that rarely occur together, so it gets no choice:
+ * `(SELECT $n)` hides a value from it, `IS TRUE` keeps a condition out of the indexes, and `OFFSET 0` keeps
+ * a lateral join a nested loop.
+ */
+function buildNewestMatchesSql(indexedQueryCount: number): string {
+  const indexedCondition = Array.from(
+    { length: indexedQueryCount },
+    (_, index) => `AND lexemes @@ (SELECT $${8 + index}::tsquery)`,
+  ).join(' ');
+  const unindexedCondition = 'posted_at >= $6 AND lexemes @@ (SELECT $7::tsquery)';
+  const isUnscanned = '(posted_at, job_id) < (SELECT * FROM last_scanned)';
+  return `
+    WITH newest AS NOT MATERIALIZED (
+      SELECT * FROM job_search_documents
+      WHERE (posted_at, job_id) < ((SELECT $4::timestamptz), $5)
+      ORDER BY posted_at DESC, job_id DESC
+    ), last_scanned AS MATERIALIZED (
+      SELECT posted_at, job_id FROM newest OFFSET ${SCANNED_DOCUMENT_COUNT - 1} LIMIT 1
+    ), windows AS MATERIALIZED (
+      SELECT start_time,
+             lag(start_time, 1, 'infinity') OVER (ORDER BY hour_count) AS end_time,
+             format('%L | %L', ${buildPeriodLexemeSql('start_time')}, ${buildPeriodLexemeSql('posted_at')})::tsquery AS periods
+      FROM last_scanned, ${PERIOD_LENGTHS_SQL},
+           ${buildPeriodStartSql(`posted_at - hour_count * interval '1 hour'`)} AS start_time
+      WHERE start_time > (SELECT min(posted_at) FROM job_search_documents)
+    ), matches AS (
+      SELECT job_id FROM (SELECT * FROM newest LIMIT ${SCANNED_DOCUMENT_COUNT}) AS scanned
+      WHERE ${unindexedCondition} ${indexedCondition}
+      UNION ALL
+      SELECT job_id FROM windows, LATERAL (
+        SELECT job_id FROM job_search_documents
+        WHERE lexemes @@ periods ${indexedCondition}
+          AND (posted_at >= start_time AND posted_at < end_time AND ${isUnscanned} AND ${unindexedCondition}) IS TRUE
+        ORDER BY posted_at DESC, job_id DESC
+      ) AS in_window
+      WHERE end_time > $6
+      UNION ALL
+      SELECT job_id FROM (SELECT coalesce(min(start_time), 'infinity') AS end_time FROM windows) AS rest, LATERAL (
+        SELECT job_id FROM job_search_documents
+        WHERE (posted_at < end_time AND ${isUnscanned} AND ${unindexedCondition}) IS TRUE ${indexedCondition}
+        ORDER BY posted_at DESC, job_id DESC
+      ) AS in_rest
+      WHERE end_time > $6
+    )
+    SELECT summary FROM matches, LATERAL (
+      SELECT ${buildJobSummarySql('$2')} AS summary
+      FROM jobs
+      WHERE jobs.id = matches.job_id AND ${buildListedCondition('$2')} AND ${buildNotHiddenCondition('$1')}
+      OFFSET 0
+    ) AS listed
+    LIMIT (SELECT $3::int)`;
+}
 
-/** `documentsSql` selects the range's candidates, newest first. Its own parameters start at $9. */
-async function queryRange(
+/** Returns up to `limit` matching jobs, newest first. */
+export async function findNewestMatches(
   database: Queryable,
-  { viewer, range, limit }: RangeRequest,
-  statement: { name: string; documentsSql: string; queries: TsQuery[] },
+  { viewer, conditions, postedSince }: MatchCriteria,
+  { after = ['infinity', ''], limit }: PageRequest,
 ): Promise<Schemas['JobSummary'][]> {
+  const { indexed, unindexed } = conditions;
   const { rows } = await database.query<{ summary: Schemas['JobSummary'] }>({
-    name: statement.name,
-    text: `SELECT ${buildJobSummarySql('$2')} AS summary
-           FROM (${statement.documentsSql}) AS documents
-           JOIN jobs ON jobs.id = documents.job_id
-           WHERE ${buildListedCondition('$2')} AND ${buildNotHiddenCondition('$1')}
-           ORDER BY documents.posted_at DESC, documents.job_id DESC
-           LIMIT (SELECT $3::int)`,
-    values: [viewer.userId, viewer.now, limit, ...range.start, ...range.end, ...statement.queries],
+    name: `find-newest-job-matches-${indexed.length}`,
+    text: buildNewestMatchesSql(indexed.length),
+    values: [
+      viewer.userId,
+      viewer.now,
+      limit,
+      ...after,
+      postedSince ?? '-infinity',
+      matchAll(unindexed),
+      ...indexed,
+    ],
   });
   return rows.map((row) => row.summary);
-}
-
-/** Tests each document of a range of at most SCANNED_DOCUMENT_COUNT, and stops at `limit` matches. */
-export function scanRange(database: Queryable, request: RangeRequest): Promise<Schemas['JobSummary'][]> {
-  const { indexed, unindexed } = request.conditions;
-  return queryRange(database, request, {
-    name: 'scan-job-search-range',
-    documentsSql: `SELECT job_id, posted_at
-                   FROM (
-                     SELECT * FROM job_search_documents
-                     WHERE ${IN_RANGE_CONDITION}
-                     ORDER BY posted_at DESC, job_id DESC
-                     LIMIT ${SCANNED_DOCUMENT_COUNT}
-                   ) AS newest
-                   WHERE lexemes @@ (SELECT $8::tsquery)`,
-    queries: [matchAll([...indexed, ...unindexed])],
-  });
-}
-
-/**
- * Reads all of a range's matches through the lexeme index, then sorts them. `IS TRUE` keeps a condition
- * out of every index, and `(SELECT …)` hides a query from the planner, whose estimate for common terms
- * that rarely occur together would select a scan of the whole table.
- */
-export function lookUpRange(database: Queryable, request: RangeRequest): Promise<Schemas['JobSummary'][]> {
-  const { indexed, unindexed } = request.conditions;
-  const indexConditions = indexed.map((_query, index) => `AND lexemes @@ (SELECT $${9 + index}::tsquery)`);
-  return queryRange(database, request, {
-    name: `look-up-job-search-range-${indexed.length}`,
-    documentsSql: `SELECT job_id, posted_at
-                   FROM job_search_documents
-                   WHERE (${IN_RANGE_CONDITION} AND lexemes @@ (SELECT $8::tsquery)) IS TRUE
-                     ${indexConditions.join(' ')}
-                   ORDER BY posted_at DESC, job_id DESC`,
-    queries: [matchAll(unindexed), ...indexed],
-  });
-}
-
-export interface DocumentBounds {
-  /** The last of the SCANNED_DOCUMENT_COUNT newest documents before the given keyset. */
-  lastScanned: Keyset;
-  oldestPostedAt: string;
-}
-
-/** Returns undefined when fewer than SCANNED_DOCUMENT_COUNT documents are older than `end`. */
-export async function findDocumentBounds(
-  database: Queryable,
-  end: Keyset,
-): Promise<DocumentBounds | undefined> {
-  const { rows } = await database.query<{ postedAt: string; jobId: string; oldestPostedAt: string }>({
-    name: 'find-job-search-bounds',
-    text: `SELECT posted_at AS "postedAt", job_id AS "jobId",
-                  (SELECT min(posted_at) FROM job_search_documents) AS "oldestPostedAt"
-           FROM job_search_documents
-           WHERE (posted_at, job_id) < ($1, $2)
-           ORDER BY posted_at DESC, job_id DESC
-           OFFSET ${SCANNED_DOCUMENT_COUNT - 1} LIMIT 1`,
-    values: end,
-  });
-  const row = rows.at(0);
-  return row && { lastScanned: [row.postedAt, row.jobId], oldestPostedAt: row.oldestPostedAt };
 }
 
 export interface ArrivalRange {
@@ -125,11 +122,7 @@ export interface ArrivalRange {
 
 export async function countArrivedMatches(
   database: Queryable,
-  {
-    viewer,
-    conditions,
-    postedSince,
-  }: { viewer: Viewer; conditions: Conditions; postedSince: Date | undefined },
+  { viewer, conditions, postedSince }: MatchCriteria,
   { arrivedAfter, arrivedUntil, limit }: ArrivalRange,
 ): Promise<number> {
   const { rows } = await database.query<{ jobCount: number }>(

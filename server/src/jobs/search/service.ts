@@ -6,8 +6,7 @@ import { buildPage, decodeCursor, PAGE_SIZE } from '../../http/pagination.ts';
 import { splitWords } from '../../text/split-words.ts';
 import { resolveFilters, type Filters, type SearchDependencies } from './filters.ts';
 import { TEXT_SCOPES, type TextScope } from './lexemes.ts';
-import { findNewestMatches } from './newest-matches.ts';
-import { countArrivedMatches, type ArrivalRange } from './repository.ts';
+import { countArrivedMatches, findNewestMatches, type ArrivalRange } from './repository.ts';
 import { correctQuery } from './spelling.ts';
 import { canMatchAsPrefix } from './terms.ts';
 import { buildTextConditions, type SearchText } from './text-conditions.ts';
@@ -42,12 +41,18 @@ async function findRankedMatches(
     const { indexed, unindexed } = await buildTextConditions(database, text, scope);
     const isOnEarlierPages = scope === 'headline' && cursor?.scope === 'fullText';
     if (!isOnEarlierPages) {
-      const jobs = await findNewestMatches(database, {
-        ...filters,
-        conditions: { indexed: [...indexed, ...filters.queries], unindexed: [...unindexed, ...exclusions] },
-        after: cursor?.scope === scope ? cursor.after : undefined,
-        limit: limit - matches.length,
-      });
+      const conditions = {
+        indexed: [...indexed, ...filters.queries],
+        unindexed: [...unindexed, ...exclusions],
+      };
+      const jobs = await findNewestMatches(
+        database,
+        { ...filters, conditions },
+        {
+          after: cursor?.scope === scope ? cursor.after : undefined,
+          limit: limit - matches.length,
+        },
+      );
       const { isLastWordPrefix } = text;
       for (const job of jobs)
         matches.push({ job, cursor: { scope, isLastWordPrefix, after: [job.postedAt, job.id] } });

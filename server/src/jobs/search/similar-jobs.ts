@@ -4,7 +4,7 @@ import { splitWords } from '../../text/split-words.ts';
 import { getJob, listDuplicateIds } from '../repository.ts';
 import { matchFilter, type SearchDependencies } from './filters.ts';
 import { getTermLexeme } from './lexemes.ts';
-import { findNewestMatches } from './newest-matches.ts';
+import { findNewestMatches } from './repository.ts';
 import { getTerm, isRoleTerm } from './terms.ts';
 import { matchAny, matchLexeme, type TsQuery } from './tsquery.ts';
 
@@ -54,7 +54,7 @@ export async function listSimilarJobs(
   const similarJobs: JobSummary[] = [];
   for (const areaQueries of [[matchFilter('location', keys)], [matchFilter('location', countryKeys)], []]) {
     const conditions = { indexed: [...areaQueries, matchRelatedJobs(job)], unindexed: [] };
-    const candidates = await findNewestMatches(database, { viewer, conditions, limit: CANDIDATE_COUNT });
+    const candidates = await findNewestMatches(database, { viewer, conditions }, { limit: CANDIDATE_COUNT });
     similarJobs.push(
       ...sortBySimilarity(
         candidates.filter(({ id }) => !excludedIds.has(id)),
