@@ -1,12 +1,46 @@
 import type { ReactElement } from 'react';
 
-import { BackHeader, Screen } from '../components/ui';
+import { JobAlertRow } from '../components/job-alerts/JobAlertRow';
+import { JobAlertSkeleton } from '../components/job-alerts/JobAlertSkeleton';
+import { QueryList } from '../components/query';
+import { BackHeader, EmptyState, Screen, Text } from '../components/ui';
+import { MAX_JOB_ALERT_COUNT } from '../hooks/useJobAlerts';
+import { useTopics } from '../hooks/useTopics';
 import type { RootScreenProps } from '../navigation/types';
+import { useListJobAlertsQuery } from '../store/api/jobAlertEndpoints';
 
 export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): ReactElement {
+  const alertsQuery = useListJobAlertsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const { data: topics } = useTopics();
+  const alertCount = alertsQuery.data?.length ?? 0;
+
   return (
     <Screen>
       <BackHeader title="Job alerts" onBack={navigation.goBack} />
+      <QueryList
+        testID="job-alert-list"
+        query={alertsQuery}
+        contentName="your alerts"
+        skeleton={<JobAlertSkeleton />}
+        header={
+          alertCount > 0 ? (
+            <Text variant="caption" color="textSecondary">
+              {alertCount} of {MAX_JOB_ALERT_COUNT} alerts. We check for new jobs every morning.
+            </Text>
+          ) : undefined
+        }
+        emptyState={
+          <EmptyState
+            icon="notifications"
+            secondaryIcon="search"
+            title="Hear about new jobs first"
+            message="Search for the job you want, then tap “Alert me”."
+            action={{ label: 'Search jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}
+          />
+        }
+        keyExtractor={(alert) => alert.id}
+        renderItem={(alert) => <JobAlertRow alert={alert} topics={topics} />}
+      />
     </Screen>
   );
 }

@@ -15,7 +15,10 @@ export const recentSearchesSlice = createSlice({
   name: 'recentSearches',
   initialState,
   reducers: {
-    recentSearchAdded(state, { payload: query }: PayloadAction<string>) {
+    recentSearchAdded(state, { payload }: PayloadAction<string>) {
+      const query = payload.trim();
+      if (query === '') return;
+
       const otherQueries = state.queries.filter((other) => foldSearchText(other) !== foldSearchText(query));
       state.queries = [query, ...otherQueries].slice(0, MAX_QUERY_COUNT);
     },

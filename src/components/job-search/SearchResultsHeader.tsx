@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobSearch } from '../../services/api/types';
+import { sizes, spacing } from '../../theme';
+import { JobAlertButton } from '../job-alerts/JobAlertButton';
+import { Spinner, Text } from '../ui';
+import { getActiveFilterNames } from './jobFilters';
+
+interface SearchResultsHeaderProps {
+  search: JobSearch;
+  isSearching: boolean;
+}
+
+/** The order of the results and, once the search is narrower than every job, "Alert me". */
+export function SearchResultsHeader({ search, isSearching }: SearchResultsHeaderProps): ReactElement {
+  const hasCriteria = search.q !== undefined || getActiveFilterNames(search).length > 0;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.order}>
+        <Text variant="caption" color="textSecondary">
+          {search.q === undefined ? 'Newest first' : 'Best match'}
+        </Text>
+        {isSearching && <Spinner label="Searching" />}
+      </View>
+      {hasCriteria && <JobAlertButton search={search} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+    // The touch target's height replaces the list's own spacing.
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  order: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
