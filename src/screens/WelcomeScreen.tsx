@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Banner, Button, Screen, Text } from '../components/ui';
+import { Button, Screen, Text } from '../components/ui';
 import { WelcomeHero } from '../components/welcome/WelcomeHero';
+import { WelcomeMessage } from '../components/welcome/WelcomeMessage';
 import { useHasSessionExpired } from '../hooks/useSession';
 import { useSignIn } from '../hooks/useSignIn';
 import { COMPACT_WINDOW_HEIGHT, spacing } from '../theme';
@@ -21,28 +22,19 @@ export function WelcomeScreen(): ReactElement {
           <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             Your career starts with twenty cards a day
           </Text>
-          <Text color="textSecondary">
-            Graduate jobs, internships and advice from the people who hire, picked for you.
-          </Text>
+          <WelcomeMessage errorMessage={errorMessage} hasSessionExpired={hasSessionExpired} />
         </View>
         <View style={styles.actions}>
-          {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
-          {errorMessage === null && hasSessionExpired && (
-            <Banner
-              tone="warning"
-              icon="time"
-              message="Your session expired. Sign in to pick up where you left off."
-            />
-          )}
           <Button
             label="Create account"
+            variant={hasSessionExpired ? 'secondary' : 'primary'}
             isSubmitting={pendingPrompt === 'create'}
             disabled={pendingPrompt === 'login'}
             onPress={() => signIn('create')}
           />
           <Button
             label="Sign in"
-            variant="secondary"
+            variant={hasSessionExpired ? 'primary' : 'secondary'}
             isSubmitting={pendingPrompt === 'login'}
             disabled={pendingPrompt === 'create'}
             onPress={() => signIn('login')}

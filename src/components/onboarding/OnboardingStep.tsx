@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing } from '../../theme';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../theme';
 import { FormScrollView, Text } from '../ui';
 
 interface OnboardingStepProps {
@@ -16,6 +16,7 @@ export function OnboardingStep({
   bottomOffset,
   children,
 }: PropsWithChildren<OnboardingStepProps>): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   useAnnouncement(title);
 
   return (
@@ -23,7 +24,7 @@ export function OnboardingStep({
       <Text role="heading" variant="title">
         {title}
       </Text>
-      {subtitle !== undefined && (
+      {subtitle !== undefined && !isCompact && (
         <Text color="textSecondary" style={styles.subtitle}>
           {subtitle}
         </Text>

@@ -5,7 +5,9 @@ import { useTopics } from '../../hooks/useTopics';
 import { radii, spacing } from '../../theme';
 import { Chip, ChipGroup, getTopicIcon, RetryBanner, Skeleton, SkeletonGroup } from '../ui';
 
-const SKELETON_WIDTHS = [176, 104, 96, 120, 112, 84, 176, 92, 128, 124, 76, 156, 120, 118];
+const SKELETON_WIDTHS = [
+  180, 102, 96, 116, 110, 80, 186, 90, 122, 120, 72, 158, 116, 118, 96, 132, 84, 128, 110, 154,
+];
 
 interface TopicChipsProps {
   selectedIds: string[];

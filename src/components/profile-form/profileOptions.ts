@@ -25,7 +25,7 @@ export const SEEKING_STATUSES: { [Status in SeekingStatus]: Required<RadioOption
   interning: {
     value: 'interning',
     label: 'Currently interning',
-    description: 'Help me plan what comes next',
+    description: 'Planning my next step',
     icon: 'briefcase',
     tone: 'video',
   },

@@ -41,7 +41,7 @@ export function Chip({
       {...touchableProps}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={foreground} />}
+        {icon && <Icon name={icon} size={15} color={foreground} />}
         <Text variant="captionStrong" color={foreground} style={styles.label}>
           {label}
         </Text>
@@ -58,8 +58,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
     borderWidth: 1,

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
   },
   text: { gap: spacing.sm, width: '100%', maxWidth: 310 },
   action: { minWidth: 160 },

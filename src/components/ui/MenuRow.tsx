@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { RowLabel, type RowLabelProps } from './RowLabel';
@@ -24,8 +24,7 @@ export function MenuRow({
 }: MenuRowProps): ReactElement {
   return (
     <Touchable aria-busy={isSubmitting} disabled={isSubmitting} style={styles.row} onPress={onPress}>
-      <RowLabel {...labelProps} />
-      {accessory && <View>{accessory}</View>}
+      <RowLabel {...labelProps} accessory={accessory} />
       {isSubmitting && <Spinner />}
       {trailingIcon && !isSubmitting && <Icon name={trailingIcon} size={18} color="textSecondary" />}
     </Touchable>

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE, type Tone } from '../../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -13,10 +13,19 @@ export interface RowLabelProps {
 }
 
 /** The icon tile, label and description that MenuRow, SwitchRow and RadioCardGroup share. */
-export function RowLabel({ label, description, icon, tone }: RowLabelProps): ReactElement {
+export function RowLabel({
+  label,
+  description,
+  icon,
+  tone,
+  accessory,
+}: RowLabelProps & { accessory?: ReactNode }): ReactElement {
+  // Enlarged text needs the width that the icon and the accessory would take.
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
           {label}
@@ -26,7 +35,9 @@ export function RowLabel({ label, description, icon, tone }: RowLabelProps): Rea
             {description}
           </Text>
         )}
+        {hasLargeText && accessory}
       </View>
+      {!hasLargeText && accessory && <View>{accessory}</View>}
     </>
   );
 }
