@@ -49,5 +49,7 @@ module.exports = defineConfig([
     files: ['src/navigation/*.{ts,tsx}', 'test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Playwright requires a destructuring pattern as a fixture's first parameter.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
