@@ -31,7 +31,8 @@ export const PANEL_ACTIONS: PanelAction[] = [
     label: 'Unlock my profile',
     async runAction(services) {
       const { companyName } = await postDevRequest<Unlock>(services, '/unlock');
-      return `${companyName} unlocked the profile.`;
+      const permissionStatus = await services.notificationPermissions.getStatus();
+      return `${companyName} unlocked the profile. Notification permission is ${permissionStatus}.`;
     },
   },
   {

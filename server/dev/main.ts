@@ -14,9 +14,10 @@ function formatTestLogins(): string {
 
 function formatSummary(configuration: DevConfiguration, isSeeded: boolean): string {
   return `
-Browser preview   ${configuration.previewOrigins[0]}
-API               ${configuration.PUBLIC_URL}
-Back-office key   ${configuration.BACK_OFFICE_API_KEY}
+Browser preview    ${configuration.previewOrigins[0]}
+Metro, for phones  ${configuration.previewOrigins.at(-1)}
+API                ${configuration.PUBLIC_URL}
+Back-office key    ${configuration.BACK_OFFICE_API_KEY}
 
 ${isSeeded ? formatTestLogins() : 'DATABASE_URL already has other data, so it got no fixtures or test logins.'}
 `;
