@@ -1,3 +1,4 @@
+import { clearImmediate } from 'node:timers';
 import { format } from 'node:util';
 
 import { cleanup, configure } from '@testing-library/react-native';
@@ -8,6 +9,12 @@ import { resetDevice } from './device';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// StatusBar keeps its last setImmediate handle between tests. Passing a fake timer's handle to Node's
+// clearImmediate corrupts Node's count of pending immediates, which stalls the next test.
+globalThis.clearImmediate = (immediate) => {
+  if (immediate?.constructor.name === 'Immediate') clearImmediate(immediate as NodeJS.Immediate);
+};
 
 const consoleMessages: string[] = [];
 
