@@ -3,6 +3,7 @@ import type { Country, Location } from './types.ts';
 /** Countries whose regions are commonly named alone ("Texas") or after a town ("Salem, OR"). */
 export const REGION_FIRST_COUNTRY_CODES = ['US', 'CA', 'AU', 'GB'];
 
+const CITY_STATE_CODES = ['GI', 'HK', 'MC', 'MO', 'SG'];
 const MIN_MAJOR_CITY_POPULATION = 250_000;
 const MIN_WORLD_CITY_POPULATION = 1_000_000;
 
@@ -24,6 +25,10 @@ export function isInside(location: Location, area: Location): boolean {
 
 export function filterInside(locations: Location[], areas: Location[]): Location[] {
   return locations.filter((location) => areas.some((area) => isInside(location, area)));
+}
+
+export function isCityState(country: Country): boolean {
+  return CITY_STATE_CODES.includes(country.id);
 }
 
 export function isMajorRegion(location: Location): boolean {

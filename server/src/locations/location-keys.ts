@@ -1,12 +1,10 @@
 // A job matches a location query when they have a key in common. Jobs store their keys, so the formats are fixed.
 import type { Gazetteer } from './gazetteer.ts';
-import { isMajorCity, listWithAncestors } from './hierarchy.ts';
+import { isCityState, isMajorCity, listWithAncestors } from './hierarchy.ts';
 import { listNearbyCities, listNearbyMajorCities } from './nearby-cities.ts';
 import type { City, Country, Location } from './types.ts';
 
 const MAX_PHRASE_WORD_COUNT = 3;
-/** A job in "Singapore" resolves to the country, and is still near every part of it. */
-const CITY_STATE_CODES = ['GI', 'HK', 'MC', 'MO', 'SG'];
 
 export const REMOTE_KEY = 'remote';
 export const REMOTE_ANYWHERE_KEY = 'remote:anywhere';
@@ -29,7 +27,8 @@ export function listJobKeys(gazetteer: Gazetteer, location: Location): string[] 
 /** Returns the keys that match jobs near a city, or inside a region or country. */
 export function listQueryKeys(gazetteer: Gazetteer, location: Location): string[] {
   if (location.kind !== 'city') return [getLocationKey(location)];
-  if (CITY_STATE_CODES.includes(location.country.id)) return [getLocationKey(location.country)];
+  // A job in "Singapore" resolves to the country, and is still near every part of it.
+  if (isCityState(location.country)) return [getLocationKey(location.country)];
   if (isMajorCity(location)) return [getVicinityKey(location)];
   return listNearbyCities(gazetteer, location).map(getLocationKey);
 }

@@ -8,7 +8,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const KM_PER_LATITUDE_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** The haversine formula. */
-export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const latTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
   const lngTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
   const lngScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
@@ -22,26 +22,28 @@ export function isWithin(from: Coordinates, to: Coordinates, radiusKm: number): 
   );
 }
 
-function listCitiesWithin(gazetteer: Gazetteer, centre: Coordinates, radiusKm: number): City[] {
+/** Returns a superset of the cities within `radiusKm` of `centre`. */
+function listCitiesAtLatitude(gazetteer: Gazetteer, centre: Coordinates, radiusKm: number): City[] {
   const radiusDegrees = radiusKm / KM_PER_LATITUDE_DEGREE;
   const cities: City[] = [];
   for (let lat = Math.floor(centre.lat - radiusDegrees); lat <= centre.lat + radiusDegrees; lat++) {
-    const candidates = gazetteer.citiesByLatitude.get(lat) ?? [];
-    cities.push(...candidates.filter((city) => isWithin(centre, city, radiusKm)));
+    cities.push(...(gazetteer.citiesByLatitude.get(lat) ?? []));
   }
   return cities;
 }
 
-/** Returns the cities of the same country within NEARBY_RADIUS_KM, including `centre`. */
+function isNearby(centre: City, city: City): boolean {
+  return city.country === centre.country && isWithin(centre, city, NEARBY_RADIUS_KM);
+}
+
+/** Includes `centre`. */
 export function listNearbyCities(gazetteer: Gazetteer, centre: City): City[] {
-  return listCitiesWithin(gazetteer, centre, NEARBY_RADIUS_KM).filter(
-    (city) => city.country === centre.country,
-  );
+  return listCitiesAtLatitude(gazetteer, centre, NEARBY_RADIUS_KM).filter((city) => isNearby(centre, city));
 }
 
 export function listNearbyMajorCities(gazetteer: Gazetteer, centre: City): City[] {
   const majorCities = gazetteer.majorCitiesByCountry.get(centre.country) ?? [];
-  return majorCities.filter((city) => isWithin(centre, city, NEARBY_RADIUS_KM));
+  return majorCities.filter((city) => isNearby(centre, city));
 }
 
 function findMinimum(cities: City[], getValue: (city: City) => number): City {
@@ -55,12 +57,12 @@ function findMinimum(cities: City[], getValue: (city: City) => number): City {
  */
 export function findNearestCity(gazetteer: Gazetteer, point: Coordinates): City | undefined {
   for (const radiusKm of [NEARBY_RADIUS_KM, MAX_NEAREST_CITY_DISTANCE_KM]) {
-    const cities = listCitiesWithin(gazetteer, point, radiusKm);
+    const cities = listCitiesAtLatitude(gazetteer, point, radiusKm).filter((city) =>
+      isWithin(point, city, radiusKm),
+    );
     if (cities.length === 0) continue;
     const closestCity = findMinimum(cities, (city) => getDistanceKm(point, city));
-    const neighbours = cities.filter(
-      (city) => city.country === closestCity.country && isWithin(closestCity, city, NEARBY_RADIUS_KM),
-    );
+    const neighbours = cities.filter((city) => isNearby(closestCity, city));
     return findMinimum(neighbours, (city) => getDistanceKm(point, city) / Math.sqrt(city.population + 1));
   }
   return undefined;

@@ -1,7 +1,7 @@
 import type { Schemas } from '../api/types.ts';
 import { FOREIGN_POPULATION_RATIO } from './choose-candidate.ts';
 import type { Gazetteer } from './gazetteer.ts';
-import { getCountry, listWithAncestors } from './hierarchy.ts';
+import { getCountry, isCityState, isWorldCity, listWithAncestors } from './hierarchy.ts';
 import { findNearestCity } from './nearby-cities.ts';
 import { normaliseName } from './normalise-name.ts';
 import { parseLocation } from './parse-location.ts';
@@ -36,6 +36,7 @@ function listLabels(location: Location): string[] {
     .map(({ name }) => name)
     .join(', ');
   if (location.kind !== 'city') return [fullLabel];
+  if (isCityState(location.country) && location.name === location.country.name) return [];
   const shortLabel = `${location.name}, ${location.country.name}`;
   const needsRegion =
     REGION_LABEL_COUNTRY_CODES.includes(location.country.id) &&
@@ -100,7 +101,10 @@ function* findMatches(
       if (hasLabelPrefix(completion, prefix) || locations.includes(completion)) yield completion;
     }
   } else {
-    if (unresolvedWords.length === 0) yield* locations;
+    // "Singa" is a town in Sudan, but more often the start of Singapore.
+    const isMinorCompletion = (location: Location): boolean =>
+      location.kind === 'city' && !isWorldCity(location) && completions.includes(location);
+    if (unresolvedWords.length === 0 && !locations.some(isMinorCompletion)) yield* locations;
     // In "london, ont", the name is complete and the region is not.
     const namesakes = listLocations((name) => prefix[name.length] === ' ' && prefix.startsWith(name));
     yield* sortByWeight(

@@ -14,7 +14,7 @@ import {
   type ProcessedFile,
   type VideoCv,
 } from './repository.ts';
-import { createStoredSource } from './stored-source.ts';
+import { openUploadedFile } from './uploaded-file.ts';
 import { generateStorageKey, type VideoReference } from './video-storage.ts';
 
 export type VideoDependencies = Pick<Dependencies, 'database' | 'clock' | 'videoStorage'>;
@@ -52,7 +52,7 @@ async function runProcessingAttempt(dependencies: VideoDependencies, video: Vide
   if (video.processingAttemptCount > MAX_PROCESSING_ATTEMPT_COUNT)
     return markFailed(database, video.id, 'processing_error', clock.getNow());
 
-  const result = await remuxVideo(await createStoredSource(videoStorage, video.storageKeys));
+  const result = await remuxVideo(await openUploadedFile(videoStorage, video.storageKeys));
   if ('failureReason' in result) return markFailed(database, video.id, result.failureReason, clock.getNow());
 
   const storageKey = generateStorageKey(video);

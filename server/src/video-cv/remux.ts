@@ -1,39 +1,33 @@
 import {
   AppendOnlyStreamTarget,
   Conversion,
-  EncodedPacketSink,
+  CustomSource,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
   QTFF,
-  type EncodedPacket,
-  type Source,
 } from 'mediabunny';
 import { API_LIMITS } from '../api/limits.generated.ts';
 import type { FailureReason } from './repository.ts';
-import { StorageReadError } from './stored-source.ts';
+import { isTruncated } from './truncation.ts';
+import { StorageReadError, type UploadedFile } from './uploaded-file.ts';
 
 const DURATION_LIMITS = API_LIMITS.VideoCvInput.durationSec;
 /** A camera that stops at 60 seconds writes a slightly longer file. */
 const DURATION_TOLERANCE_SEC = 1;
+/** Over a minute at 240 frames a second. Each packet takes memory, however small it is. */
+export const MAX_PACKET_COUNT = 20_000;
 
 export type RemuxResult = { content: Uint8Array[]; durationSec: number } | { failureReason: FailureReason };
 
-/** A truncated file reads as a shorter video, but its index still lists the packet after the last readable one. */
-async function hasCompleteVideoTrack(input: Input): Promise<boolean> {
-  const videoTrack = await input.getPrimaryVideoTrack();
-  if (!videoTrack) return false;
-  const packetSink = new EncodedPacketSink(videoTrack);
-  let lastPacket: EncodedPacket | undefined;
-  for await (const packet of packetSink.packets()) lastPacket = packet;
-  return (
-    lastPacket !== undefined && (await packetSink.getNextPacket(lastPacket, { metadataOnly: true })) === null
-  );
-}
+// Its warnings about unsupported codecs would be plain text in the server's JSON log.
+Logging.level = LogLevel.Silent;
 
 async function remuxInput(input: Input): Promise<RemuxResult> {
-  if (!(await hasCompleteVideoTrack(input))) return { failureReason: 'not_a_video' };
+  if (!(await input.getPrimaryVideoTrack())) return { failureReason: 'not_a_video' };
   const durationSec = await input.computeDuration();
   if (durationSec > DURATION_LIMITS.maximum + DURATION_TOLERANCE_SEC) return { failureReason: 'too_long' };
 
@@ -49,10 +43,13 @@ async function remuxInput(input: Input): Promise<RemuxResult> {
     copy: { mode: 'forced', shiftTolerance: Infinity },
     // Replaces the camera's tags, which include its coordinates.
     tags: {},
-    showWarnings: false,
   });
-  if (!conversion.utilizedTracks.some((track) => track.isVideoTrack()))
-    return { failureReason: 'not_a_video' };
+  // A track with an unsupported codec is discarded, which would publish a video without its picture or sound.
+  if (conversion.discardedTracks.length > 0) return { failureReason: 'not_a_video' };
+  for (const track of conversion.utilizedTracks) {
+    const { packetCount } = await track.computePacketStats(MAX_PACKET_COUNT + 1);
+    if (packetCount > MAX_PACKET_COUNT) return { failureReason: 'not_a_video' };
+  }
   await conversion.execute();
 
   const { minimum, maximum } = DURATION_LIMITS;
@@ -60,7 +57,16 @@ async function remuxInput(input: Input): Promise<RemuxResult> {
 }
 
 /** Validates an MP4 or MOV file, and copies its video and audio to a fast-start MP4 without metadata. */
-export async function remuxVideo(source: Source): Promise<RemuxResult> {
+export async function remuxVideo(file: UploadedFile): Promise<RemuxResult> {
+  if (await isTruncated(file)) return { failureReason: 'not_a_video' };
+
+  const source = new CustomSource({
+    getSize: () => file.sizeBytes,
+    read: file.readBytes,
+    prefetchProfile: 'fileSystem',
+    // By default, a failed prefetch is an unhandled rejection. A read that needs those bytes reports its own error.
+    handleUnhandledError: () => undefined,
+  });
   const input = new Input({ source, formats: [MP4, QTFF] });
   try {
     return await remuxInput(input);

@@ -24,6 +24,7 @@ describe('GET /locations?q=', () => {
     ['nyc', 'New York, United States'],
     ['münch', 'Munich, Germany'],
     ['germ', 'Germany'],
+    ['singa', 'Singapore'],
     ['uk', 'United Kingdom'],
     ['texas', 'Texas, United States'],
     ['remo', 'Remote'],

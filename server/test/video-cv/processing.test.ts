@@ -99,6 +99,11 @@ describe('validation', () => {
     ['62 seconds', 'too_long', readSample('62-seconds.mp4')],
     ['text', 'not_a_video', Buffer.from('<html>This is not a video</html>')],
     ['audio alone', 'not_a_video', readSample('audio-only.mp4')],
+    [
+      'an unsupported audio codec',
+      'not_a_video',
+      Buffer.from(RECORDING.toString('latin1').replace(/mp4a|esds/g, 'zzzz'), 'latin1'),
+    ],
     ['another container', 'not_a_video', readSample('matroska.mkv')],
     ['a file without its index', 'not_a_video', RECORDING.subarray(0, 4000)],
     ['a file without its last frames', 'not_a_video', readSample('61-seconds.mp4').subarray(0, -200)],

@@ -1,6 +1,11 @@
-import { CustomSource } from 'mediabunny';
 import type { StoredChunk } from './repository.ts';
 import type { VideoStorage } from './video-storage.ts';
+
+export interface UploadedFile {
+  sizeBytes: number;
+  /** `end` is exclusive. */
+  readBytes(start: number, end: number): Promise<Buffer>;
+}
 
 /** Distinguishes a storage fault, which is retried, from an invalid file, which is not. */
 export class StorageReadError extends Error {}
@@ -16,13 +21,12 @@ async function locateChunks(videoStorage: VideoStorage, storageKeys: string[]): 
   return chunks;
 }
 
-/** `end` is exclusive. */
 async function readBytes(
   videoStorage: VideoStorage,
   chunks: StoredChunk[],
   start: number,
   end: number,
-): Promise<Uint8Array> {
+): Promise<Buffer> {
   const buffers: Uint8Array[] = [];
   for (const { storageKey, offset, sizeBytes } of chunks) {
     const range = { start: Math.max(start - offset, 0), end: Math.min(end - offset, sizeBytes) - 1 };
@@ -32,20 +36,17 @@ async function readBytes(
   return Buffer.concat(buffers);
 }
 
-/** Presents an upload's chunks to mediabunny as one file. */
-export async function createStoredSource(
+/** Presents an upload's chunks as one file. */
+export async function openUploadedFile(
   videoStorage: VideoStorage,
   storageKeys: string[],
-): Promise<CustomSource> {
+): Promise<UploadedFile> {
   const chunks = await locateChunks(videoStorage, storageKeys);
-  return new CustomSource({
-    getSize: () => chunks.reduce((total, chunk) => total + chunk.sizeBytes, 0),
-    read: (start, end) =>
+  return {
+    sizeBytes: chunks.reduce((total, chunk) => total + chunk.sizeBytes, 0),
+    readBytes: (start, end) =>
       readBytes(videoStorage, chunks, start, end).catch((cause: unknown) => {
         throw new StorageReadError(`Reading bytes ${start} to ${end} of an upload failed`, { cause });
       }),
-    prefetchProfile: 'fileSystem',
-    // By default, a failed prefetch is an unhandled rejection. The read that needs those bytes reports its own error.
-    handleUnhandledError: () => undefined,
-  });
+  };
 }
