@@ -1,4 +1,4 @@
-import { parseCronItems, run, type CronItem, type Runner, type Task, type TaskList } from 'graphile-worker';
+import { parseCronItems, run, type CronItem, type Runner, type TaskList } from 'graphile-worker';
 import { createAccountTasks } from './accounts/tasks.ts';
 import { isDatabaseUnavailable, waitForDatabase } from './database/availability.ts';
 import type { Database } from './database/pool.ts';
@@ -8,6 +8,8 @@ import type { Dependencies } from './dependencies.ts';
 import { createJobAlertTasks } from './job-alerts/tasks.ts';
 import { createNotificationTasks } from './notifications/tasks.ts';
 import { createVideoCvTasks } from './video-cv/tasks.ts';
+
+type Task = NonNullable<TaskList[string]>;
 
 const TASK_CONCURRENCY = 4;
 
