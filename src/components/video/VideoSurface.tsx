@@ -1,0 +1,63 @@
+import { VideoView } from 'expo-video';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createThemedStyles } from '../../context/ThemeContext';
+import { useVideoPlayback, type VideoPlaybackOptions } from '../../hooks/useVideoPlayback';
+import { radii, spacing } from '../../theme';
+import { Spinner, Text } from '../ui';
+import { VideoMessage } from './VideoMessage';
+
+const FULLSCREEN_OPTIONS = { enable: true };
+
+interface VideoSurfaceProps extends VideoPlaybackOptions {
+  poster: ReactNode;
+  isOffline: boolean;
+}
+
+/** The native player and its controls. The poster covers them until the video has loaded. */
+export function VideoSurface({ poster, isOffline, ...playbackOptions }: VideoSurfaceProps): ReactElement {
+  const styles = useStyles();
+  const { player, hasLoaded, isBuffering } = useVideoPlayback(playbackOptions);
+  const isWaiting = !hasLoaded || isBuffering;
+
+  return (
+    <>
+      <VideoView
+        testID="video-view"
+        player={player}
+        nativeControls
+        playsInline
+        contentFit="contain"
+        fullscreenOptions={FULLSCREEN_OPTIONS}
+        style={styles.video}
+      />
+      {!hasLoaded && <View style={StyleSheet.absoluteFill}>{poster}</View>}
+      {isWaiting && isOffline && <VideoMessage kind="offline" />}
+      {isWaiting && !isOffline && (
+        <View style={styles.buffering}>
+          <Spinner color="onMedia" />
+          <Text role="status" variant="captionStrong" color="onMedia">
+            Buffering…
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  buffering: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.mediaScrim,
+    pointerEvents: 'none',
+  },
+}));
