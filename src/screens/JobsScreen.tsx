@@ -6,6 +6,7 @@ import { JobSearchHeader } from '../components/job-search/JobSearchHeader';
 import { NoMatchesState } from '../components/job-search/NoMatchesState';
 import { RecentSearchList } from '../components/job-search/RecentSearchList';
 import { SearchResultsHeader } from '../components/job-search/SearchResultsHeader';
+import { SpellingSuggestion } from '../components/job-search/SpellingSuggestion';
 import { JobList } from '../components/jobs/JobList';
 import { Screen } from '../components/ui';
 import { type JobFilters, useJobSearch } from '../hooks/useJobSearch';
@@ -57,12 +58,20 @@ export function JobsScreen(): ReactElement {
           offlineMessage="You're offline"
           query={jobsQuery}
           scrollResetKey={JSON.stringify(search)}
-          header={<SearchResultsHeader search={search} isSearching={isReplacingResults} />}
+          header={
+            suggestion && !isReplacingResults ? (
+              <SpellingSuggestion suggestion={suggestion} onSelect={submitQuery} />
+            ) : (
+              <SearchResultsHeader
+                search={search}
+                isEmpty={jobsQuery.data?.length === 0}
+                isSearching={isReplacingResults}
+              />
+            )
+          }
           emptyState={
             <NoMatchesState
-              suggestion={suggestion}
               hasFilters={getActiveFilterNames(filters).length > 0}
-              onSelectSuggestion={submitQuery}
               onClearFilters={() => applyFilters({})}
             />
           }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { JobFilters } from '../../hooks/useJobSearch';
+import { sizes, spacing } from '../../theme';
+import { SUGGESTIONS_BOTTOM_OFFSET } from '../locations/LocationSuggestionList';
 import { BottomSheet, Button, ButtonRow } from '../ui';
 import { AllFilters } from './AllFilters';
 import { ChoiceFilter } from './ChoiceFilter';
@@ -49,13 +52,17 @@ export function FilterSheet({
 
   if (scope === 'location') {
     return (
-      <BottomSheet {...sheetProps} title={FILTER_TITLES.location} actions={applyButton}>
-        <LocationFilter
-          label="City, region or country"
-          value={draft.location}
-          onChangeText={(location) => onDraftChange({ ...draft, location })}
-          onSelect={(location) => applyFilters({ ...draft, location })}
-        />
+      <BottomSheet {...sheetProps} title={FILTER_TITLES.location}>
+        <View style={styles.location}>
+          <LocationFilter
+            label="City, region or country"
+            value={draft.location}
+            onChangeText={(location) => onDraftChange({ ...draft, location })}
+            onSelect={(location) => applyFilters({ ...draft, location })}
+          />
+        </View>
+        {/* In the fixed action bar, the button would cover the suggestions while the keyboard is open. */}
+        {applyButton}
       </BottomSheet>
     );
   }
@@ -71,3 +78,8 @@ export function FilterSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Space is reserved for the suggestions, so that the field does not move while the user types.
+  location: { minHeight: spacing.xl + sizes.control + SUGGESTIONS_BOTTOM_OFFSET },
+});

@@ -1,47 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { EmptyState, TextLink } from '../ui';
+import { EmptyState } from '../ui';
 
 const TITLE = 'No matches';
 
 interface NoMatchesStateProps {
-  suggestion?: string;
   hasFilters: boolean;
-  onSelectSuggestion: (suggestion: string) => void;
   onClearFilters: () => void;
 }
 
-export function NoMatchesState({
-  suggestion,
-  hasFilters,
-  onSelectSuggestion,
-  onClearFilters,
-}: NoMatchesStateProps): ReactElement {
-  const clearAction = hasFilters ? { label: 'Clear filters', onPress: onClearFilters } : undefined;
+export function NoMatchesState({ hasFilters, onClearFilters }: NoMatchesStateProps): ReactElement {
   useAnnouncement(TITLE);
-
-  if (suggestion !== undefined) {
-    return (
-      <EmptyState
-        icon="search"
-        secondaryIcon="text"
-        title={TITLE}
-        message={`Did you mean “${suggestion}”?`}
-        action={{ label: `Search for “${suggestion}”`, onPress: () => onSelectSuggestion(suggestion) }}
-      >
-        {clearAction && <TextLink {...clearAction} />}
-      </EmptyState>
-    );
-  }
 
   return (
     <EmptyState
       icon="search"
-      secondaryIcon={hasFilters ? 'options' : 'briefcase'}
+      secondaryIcon={hasFilters ? 'options' : 'text'}
       title={TITLE}
-      message={hasFilters ? 'Try clearing your filters to see more jobs.' : 'Try fewer or different words.'}
-      action={clearAction}
+      message={hasFilters ? 'Try clearing your filters.' : 'Try fewer or different words.'}
+      action={hasFilters ? { label: 'Clear filters', onPress: onClearFilters } : undefined}
     />
   );
 }

@@ -9,18 +9,24 @@ import { getActiveFilterNames } from './jobFilters';
 
 interface SearchResultsHeaderProps {
   search: JobSearch;
+  isEmpty: boolean;
   isSearching: boolean;
 }
 
 /** The order of the results and, once the search is narrower than every job, "Alert me". */
-export function SearchResultsHeader({ search, isSearching }: SearchResultsHeaderProps): ReactElement {
+export function SearchResultsHeader({
+  search,
+  isEmpty,
+  isSearching,
+}: SearchResultsHeaderProps): ReactElement {
   const hasCriteria = search.q !== undefined || getActiveFilterNames(search).length > 0;
+  const orderLabel = search.q === undefined ? 'Newest first' : 'Best match';
 
   return (
     <View style={styles.header}>
       <View style={styles.order}>
         <Text variant="caption" color="textSecondary">
-          {search.q === undefined ? 'Newest first' : 'Best match'}
+          {isEmpty ? '0 jobs' : orderLabel}
         </Text>
         {isSearching && <Spinner label="Searching" />}
       </View>

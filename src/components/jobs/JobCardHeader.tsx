@@ -11,7 +11,12 @@ export function JobCardHeader({ job, isMuted }: { job: JobSummary; isMuted: bool
     <View style={styles.header}>
       <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} isMuted={isMuted} />
       <View style={styles.text}>
-        <Text variant="cardTitle" color={isMuted ? 'textSecondary' : 'textPrimary'} numberOfLines={3}>
+        <Text
+          variant="cardTitle"
+          color={isMuted ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={3}
+          style={styles.title}
+        >
           {job.title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={3}>
@@ -23,7 +28,8 @@ export function JobCardHeader({ job, isMuted }: { job: JobSummary; isMuted: bool
 }
 
 const styles = StyleSheet.create({
-  // The right padding keeps the text clear of the heart.
-  header: { flexDirection: 'row', gap: spacing.md, paddingRight: spacing.xxxl },
+  header: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
+  // Keeps the title clear of the heart.
+  title: { marginRight: spacing.xxxl },
 });
