@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ContentItem } from '../../services/api/types';
+import { spacing } from '../../theme';
+import { getCoverImageUrl } from '../../utils/cardContent';
+import { DeadlineBadge } from '../jobs/DeadlineBadge';
+import { BadgeRow, ContentTypeBadge, CoverArt, PlayOverlay } from '../ui';
+
+interface ContentCardCoverProps {
+  content: ContentItem;
+  isCompact: boolean;
+}
+
+/** Takes the height that the card's text leaves. */
+export function ContentCardCover({ content, isCompact }: ContentCardCoverProps): ReactElement {
+  return (
+    <CoverArt
+      itemId={content.itemId}
+      topicIds={content.item.topics}
+      imageUrl={getCoverImageUrl(content)}
+      style={styles.cover}
+    >
+      <BadgeRow style={[styles.badges, { padding: isCompact ? spacing.md : spacing.lg }]}>
+        <ContentTypeBadge itemType={content.itemType} />
+        {content.itemType === 'job' && <DeadlineBadge job={content.item} />}
+      </BadgeRow>
+      {content.itemType === 'interview' && <PlayOverlay size={isCompact ? 44 : 56} />}
+    </CoverArt>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flexGrow: 1 },
+  badges: { justifyContent: 'space-between' },
+});
