@@ -19,7 +19,7 @@ const DEV_MARKERS = [
   '/dev/employer',
   'createMemoryVideoStorage',
 ];
-const DEV_MODULE_PATTERN = /^\/?(dev|test|e2e|server)\//;
+const DEV_MODULE_PATTERN = /^(dev|test|e2e|server)\//;
 
 function readFiles(directory, namePattern) {
   const files = readdirSync(directory, { recursive: true })
@@ -48,7 +48,11 @@ for (const marker of DEV_MARKERS) {
 }
 
 for (const { filePath, content } of sourceMaps) {
-  const devModules = JSON.parse(content).sources.filter((source) => DEV_MODULE_PATTERN.test(source));
+  const sources = JSON.parse(content).sources.map((source) =>
+    source.replace(process.cwd(), '').replace(/^\//, ''),
+  );
+  assert(sources.includes('App.tsx'), `${filePath} does not list App.tsx relative to the repository root`);
+  const devModules = sources.filter((source) => DEV_MODULE_PATTERN.test(source));
   assert(devModules.length === 0, `${filePath} includes ${devModules.join(', ')}`);
 }
 
