@@ -6,6 +6,7 @@ import { FormScrollView, Text } from '../ui';
 
 interface OnboardingStepProps {
   title: string;
+  /** Omit it when the first field begins with its own line of text. It is hidden on small phones. */
   subtitle?: string;
   bottomOffset?: number;
 }
@@ -24,18 +25,14 @@ export function OnboardingStep({
       <Text role="heading" variant="title">
         {title}
       </Text>
-      {subtitle !== undefined && !isCompact && (
-        <Text color="textSecondary" style={styles.subtitle}>
-          {subtitle}
-        </Text>
-      )}
-      <View style={styles.fields}>{children}</View>
+      {subtitle !== undefined && !isCompact && <Text color="textSecondary">{subtitle}</Text>}
+      <View style={[styles.fields, subtitle !== undefined && styles.separatedFields]}>{children}</View>
     </FormScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs },
-  subtitle: { marginBottom: spacing.lg },
   fields: { gap: spacing.xl },
+  separatedFields: { marginTop: spacing.md },
 });

@@ -39,7 +39,7 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', columnGap: 6 },
   wrap: { flexWrap: 'wrap' },
   scroll: { paddingHorizontal: spacing.gutter },
   scrollView: { flexGrow: 0, flexShrink: 0 },
