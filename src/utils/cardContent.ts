@@ -7,21 +7,13 @@ import {
 } from './insightFormatting';
 import { formatCompanyAndLocation } from './jobFormatting';
 
-interface CardText {
-  title: string;
-  source: string;
-  /** A news article's summary, or another insight's duration. */
-  detail?: string;
-}
-
-export function getCardText(content: ContentItem): CardText {
+export function getCardText(content: ContentItem): { title: string; source: string } {
   if (content.itemType === 'job') {
     return { title: content.item.title, source: formatCompanyAndLocation(content.item) };
   }
   return {
     title: getInsightTitle(content),
-    source: getInsightSource(content),
-    detail: content.itemType === 'news' ? content.item.summary : formatInsightDuration(content),
+    source: [getInsightSource(content), formatInsightDuration(content)].filter(Boolean).join(' · '),
   };
 }
 

@@ -2,7 +2,7 @@
 export const DRAG_ACTIVATION_DISTANCE = 10;
 
 /** The distance, in points, beyond which releasing a drag commits the swipe. */
-export const SWIPE_THRESHOLD = 104;
+export const SWIPE_THRESHOLD = 96;
 
 const PROJECTION_DURATION_SEC = 0.1;
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCardCompact } from '../../hooks/useIsCardCompact';
 import { sizes, spacing } from '../../theme';
 import { CARD_DEPTH_OFFSET } from './SwipeCard';
 
@@ -20,7 +20,7 @@ export function CardStackLayout({
   children,
 }: PropsWithChildren<CardStackLayoutProps>): ReactElement {
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCardCompact();
   const buttonSize = isCompact ? sizes.control : REGULAR_BUTTON_SIZE;
   const cards = <View style={styles.cards}>{children}</View>;
 

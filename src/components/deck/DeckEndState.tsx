@@ -29,7 +29,7 @@ export function DeckEndState({ swipes, onUndo, onOpenFeed }: DeckEndStateProps):
           icon="checkmark-done"
           tone="success"
           title="You're done for today"
-          message={`${formatSummary(savedCards.length)}\nA new deck arrives tomorrow.`}
+          message={`${formatSummary(savedCards.length)}\nA new deck arrives every morning.`}
           action={feedAction}
         >
           <TextLink label="Undo last swipe" icon="arrow-undo" onPress={() => onUndo(lastSwipe)} />

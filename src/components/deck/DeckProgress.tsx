@@ -20,6 +20,7 @@ export function DeckProgress({
       value={swipes.length}
       maximum={cardCount}
       size={RING_SIZE}
+      thickness={4}
       color={items.length === 0 ? 'success' : 'accent'}
     />
   );
