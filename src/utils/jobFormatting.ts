@@ -73,7 +73,7 @@ export function formatJobLocation(location: string): string | undefined {
   const shortLocation = firstLocation
     .replace(/, United Kingdom$/, ', UK')
     .replace(/, United States( of America)?$/, ', US');
-  return otherLocations.length === 0 ? shortLocation : `${shortLocation} +${otherLocations.length} more`;
+  return otherLocations.length === 0 ? shortLocation : `${shortLocation} +${otherLocations.length}\u00a0more`;
 }
 
 /** Returns "Halden Capital · London, UK". */

@@ -48,6 +48,11 @@ export const JobCard = memo(function JobCard({
     .runOnJS(true)
     .onStart(toggleFavourite);
 
+  function openJob(): void {
+    // The screen has lost focus by the second press of a double tap.
+    if (navigation.isFocused()) navigation.push('JobDetail', { jobId: job.id, summary: job });
+  }
+
   return (
     <Card testID={`job-card-${job.id}`} hasPadding={false} isMuted={isClosed}>
       <GestureDetector gesture={longPressGesture} touchAction="pan-y">
@@ -58,7 +63,7 @@ export const JobCard = memo(function JobCard({
             ]}
             onAccessibilityAction={toggleFavourite}
             style={styles.content}
-            onPress={() => navigation.push('JobDetail', { jobId: job.id, summary: job })}
+            onPress={openJob}
             // With an onLongPress handler, Pressable does not call onPress when the long press ends.
             delayLongPress={LONG_PRESS_DURATION_MS}
             onLongPress={() => undefined}

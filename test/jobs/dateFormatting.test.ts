@@ -1,0 +1,25 @@
+import { formatCalendarDate, formatRelativeDate } from '../../src/utils/dateFormatting';
+
+describe('formatRelativeDate', () => {
+  // Timestamps without an offset are local, so the results hold in every time zone.
+  const now = Date.parse('2027-03-29T00:10');
+
+  it.each([
+    ['2027-03-30T09:00', 'today'],
+    ['2027-03-29T00:00', 'today'],
+    ['2027-03-28T23:55', 'yesterday'],
+    ['2027-03-23T12:00', '6 days ago'],
+    ['2027-03-22T12:00', '1 week ago'],
+    ['2027-03-10T12:00', '2 weeks ago'],
+    ['2027-01-20T12:00', '2 months ago'],
+    ['2026-01-20T12:00', '1 year ago'],
+  ])('formats %s as "%s"', (timestamp, expected) => {
+    expect(formatRelativeDate(timestamp, now)).toBe(expected);
+  });
+});
+
+describe('formatCalendarDate', () => {
+  it('keeps the day of a date without a time', () => {
+    expect(formatCalendarDate('2027-03-01')).toBe('1 Mar 2027');
+  });
+});

@@ -1,0 +1,32 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates, openTab, renderApp, type RenderAppOptions } from './renderApp';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+/** Opens the Jobs tab under fake timers. */
+export async function renderJobsTab(options?: RenderAppOptions<object>, now = Date.now()) {
+  jest.useFakeTimers({ now });
+  const app = await renderApp(options);
+  await openTab('Jobs');
+  return app;
+}
+
+export async function advanceTime(durationMs: number) {
+  act(() => jest.advanceTimersByTime(durationMs));
+  await flushUpdates();
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushUpdates();
+}
+
+export function getSearchField() {
+  return screen.getByLabelText('Search jobs');
+}
+
+export async function typeQuery(text: string) {
+  fireEvent.changeText(getSearchField(), text);
+  await advanceTime(DEBOUNCE_DELAY_MS);
+}
