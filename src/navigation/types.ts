@@ -28,7 +28,7 @@ export type RootParamList = {
   JobDetail: { jobId: string; summary?: JobSummary };
   CompanyJobs: { companyId: string; companyName?: string };
   Apply: { job: JobSummary };
-  Interview: { interviewId: string; summary?: InterviewSummary };
+  Interview: { interviewId: string; summary?: InterviewSummary; shouldAutoplay?: boolean };
   BlogPost: { blogPostId: string; summary?: BlogPostSummary };
   NewsArticle: { newsArticleId: string; summary?: NewsArticle };
   NewsSwipe: { q?: string } | undefined;

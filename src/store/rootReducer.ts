@@ -4,6 +4,7 @@ import { baseApi } from './api/baseApi';
 import { cacheReducers } from './cache/cacheReducers';
 import { persistSlice, persistUserSlice } from './persistence';
 import { recentSearchesSlice } from './recentSearchesSlice';
+import { playbackProgressSlice } from './playbackProgressSlice';
 import { sessionSlice } from './sessionSlice';
 import { isValidSettings, settingsSlice } from './settingsSlice';
 import { isValidSyncQueue, syncQueueSlice } from './sync/syncQueueSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineReducers({
   api: baseApi.reducer,
   ...cacheReducers,
   recentSearches: persistUserSlice(recentSearchesSlice),
+  playbackProgress: persistUserSlice(playbackProgressSlice),
   session: persistSlice(sessionSlice, { fields: ['userId'] }),
   settings: persistSlice(settingsSlice, { isValid: isValidSettings }),
   syncQueue: persistSlice(syncQueueSlice, { isValid: isValidSyncQueue }),

@@ -1,5 +1,11 @@
 // Each thunk takes effect on screen at once. It returns false, after showing the reason, at a list's limit.
-import type { ApplicationInput, CardState, InsightItem, JobSummary } from '../../services/api/types';
+import type {
+  ApplicationInput,
+  CardState,
+  InsightItem,
+  InsightKey,
+  JobSummary,
+} from '../../services/api/types';
 import { showToast } from '../../services/toast';
 import { selectSignedInUserId } from '../sessionSlice';
 import type { AppThunk } from '../types';
@@ -83,4 +89,9 @@ export function saveApplication(
 
 export function deleteApplication(jobId: string): AppThunk<boolean> {
   return queueChange({ type: 'deleteApplication', jobId });
+}
+
+/** Reverses a save without offering Undo. */
+export function deleteSavedInsight({ itemType, itemId }: InsightKey): AppThunk<boolean> {
+  return queueChange({ type: 'deleteSavedInsight', itemType, itemId });
 }
