@@ -1,3 +1,7 @@
+import { nativeCamera } from './camera';
+import { nativeChunkUploader } from './chunkUploader';
+import { nativePosterGenerator } from './posterGenerator';
+import { nativeRecordingStorage } from './recordingStorage';
 import { nativeHaptics } from './haptics';
 import { nativeNotificationPermissions } from './notificationPermissions';
 import { createNativePushService } from './pushService';
@@ -16,5 +20,9 @@ export function createNativeServices(apiUrl: string): Services {
     pushService: createNativePushService(),
     notificationPermissions: nativeNotificationPermissions,
     reminderScheduler: createNativeReminderScheduler(),
+    camera: nativeCamera,
+    chunkUploader: nativeChunkUploader,
+    posterGenerator: nativePosterGenerator,
+    recordingStorage: nativeRecordingStorage,
   };
 }

@@ -1,3 +1,7 @@
+import type { Camera } from './camera';
+import type { ChunkUploader } from './chunkUploader';
+import type { PosterGenerator } from './posterGenerator';
+import type { RecordingStorage } from './recordingStorage';
 import type { Haptics } from './haptics';
 import type { NotificationPermissions } from './notificationPermissions';
 import type { PushService } from './pushService';
@@ -15,4 +19,8 @@ export interface Services {
   pushService: PushService;
   notificationPermissions: NotificationPermissions;
   reminderScheduler: ReminderScheduler;
+  camera: Camera;
+  chunkUploader: ChunkUploader;
+  posterGenerator: PosterGenerator;
+  recordingStorage: RecordingStorage;
 }

@@ -11,6 +11,7 @@ import { addSyncListener } from './sync/syncListener';
 import type { ThunkExtra } from './thunkExtra';
 import { addTimeZoneListener } from './timeZoneListener';
 import type { AppDispatch, AppStore } from './types';
+import { addVideoUploadListener } from './video-cv/uploadListener';
 
 interface AppStoreHandle {
   store: AppStore;
@@ -53,6 +54,7 @@ export function createAppStore(services: Services): AppStoreHandle {
   function startListeners(): () => void {
     addSyncListener(startListening);
     addTimeZoneListener(startListening);
+    addVideoUploadListener(startListening);
     // redux-persist writes on a timer, which does not run in a suspended app.
     startListening({ actionCreator: appBackgrounded, effect: () => persistor.flush() });
     const stopWatchingDeviceStatus = store.dispatch(watchDeviceStatus());

@@ -8,6 +8,8 @@ import { playbackProgressSlice } from './playbackProgressSlice';
 import { sessionSlice } from './sessionSlice';
 import { isValidSettings, settingsSlice } from './settingsSlice';
 import { isValidSyncQueue, syncQueueSlice } from './sync/syncQueueSlice';
+import { videoPromptsSlice } from './video-cv/promptsSlice';
+import { videoUploadSlice } from './video-cv/uploadSlice';
 
 export const rootReducer = combineReducers({
   api: baseApi.reducer,
@@ -17,6 +19,8 @@ export const rootReducer = combineReducers({
   session: persistSlice(sessionSlice, { fields: ['userId'] }),
   settings: persistSlice(settingsSlice, { isValid: isValidSettings }),
   syncQueue: persistSlice(syncQueueSlice, { isValid: isValidSyncQueue }),
+  videoPrompts: persistUserSlice(videoPromptsSlice),
+  videoUpload: persistUserSlice(videoUploadSlice),
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

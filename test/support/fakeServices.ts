@@ -5,6 +5,7 @@ import type { PushListener, PushMessage } from '../../src/services/pushService';
 import type { Reminder, ReminderKind } from '../../src/services/reminderScheduler';
 import type { Services } from '../../src/services/services';
 import type { Tokens } from '../../src/services/tokenStorage';
+import { createFakeVideoServices } from './fakeVideoServices';
 
 export function createFakeTokenStorage(initialTokens: Tokens | null = null) {
   let storedTokens = initialTokens;
@@ -75,5 +76,6 @@ export function createFakeServices(
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playSuccess: jest.fn() },
     ...createFakeNotifications(notificationPermission),
     reminderScheduler: createFakeReminderScheduler(),
+    ...createFakeVideoServices(),
   } satisfies Services;
 }

@@ -1,4 +1,5 @@
 import { useApplications } from '../../hooks/useApplications';
+import { useDeadlineReminders } from '../../hooks/useDeadlineReminders';
 import { useFavourites } from '../../hooks/useFavourites';
 import { useProfile } from '../../hooks/useProfile';
 import { useSavedInsights } from '../../hooks/useSavedInsights';
@@ -14,6 +15,8 @@ export function SignedInEffects(): null {
   useFavourites();
   useSavedInsights();
   useApplications();
+
+  useDeadlineReminders();
 
   return null;
 }

@@ -1,4 +1,4 @@
-import type { VideoCv, VideoCvInput } from '../../services/api/types';
+import type { VideoCv } from '../../services/api/types';
 import { baseApi } from './baseApi';
 import { getItems } from './lists';
 
@@ -13,13 +13,6 @@ export const videoCvApi = baseApi.injectEndpoints({
       query: (videoCvId) => ({ url: `/video-cv/${videoCvId}` }),
       // The offset changes and the playback URL expires, so a response is never reused.
       keepUnusedDataFor: 0,
-    }),
-    createVideoCv: build.mutation<{ id: string; uploadUrl: string }, VideoCvInput>({
-      query: (data) => ({ method: 'POST', url: '/video-cv', data }),
-    }),
-    completeVideoCv: build.mutation<VideoCv, string>({
-      query: (videoCvId) => ({ method: 'POST', url: `/video-cv/${videoCvId}/complete` }),
-      invalidatesTags: ['VideoCvs'],
     }),
     deleteVideoCv: build.mutation<null, string>({
       query: (videoCvId) => ({ method: 'DELETE', url: `/video-cv/${videoCvId}` }),
