@@ -3,12 +3,14 @@ import { useCallback } from 'react';
 import type { ContentItem } from '../services/api/types';
 import { useRootNavigation } from './useRootNavigation';
 
+type OpenContentItem = (content: ContentItem, interviewOptions?: { shouldAutoplay: boolean }) => void;
+
 /** Returns a function that opens an item's detail screen, which shows the list's summary at once. */
-export function useOpenContentItem(): (content: ContentItem) => void {
+export function useOpenContentItem(): OpenContentItem {
   const navigation = useRootNavigation();
 
-  return useCallback(
-    ({ itemType, itemId, item }) => {
+  return useCallback<OpenContentItem>(
+    ({ itemType, itemId, item }, interviewOptions) => {
       // The second press of a double tap arrives during the transition and would push the screen again.
       if (!navigation.isFocused()) return;
 
@@ -16,7 +18,7 @@ export function useOpenContentItem(): (content: ContentItem) => void {
         case 'job':
           return navigation.push('JobDetail', { jobId: itemId, summary: item });
         case 'interview':
-          return navigation.push('Interview', { interviewId: itemId, summary: item });
+          return navigation.push('Interview', { interviewId: itemId, summary: item, ...interviewOptions });
         case 'blog':
           return navigation.push('BlogPost', { blogPostId: itemId, summary: item });
         case 'news':

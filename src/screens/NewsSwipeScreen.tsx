@@ -1,12 +1,48 @@
 import type { ReactElement } from 'react';
 
+import { CardStack } from '../components/deck/CardStack';
+import { CardStackSkeleton } from '../components/deck/CardStackSkeleton';
+import { ContentCard } from '../components/deck/ContentCard';
+import { NewsSwipeEndState } from '../components/insights/NewsSwipeEndState';
+import { QueryView } from '../components/query';
 import { BackHeader, Screen } from '../components/ui';
+import { useNewsSwipe } from '../hooks/useNewsSwipe';
+import { useOpenContentItem } from '../hooks/useOpenContentItem';
 import type { RootScreenProps } from '../navigation/types';
 
-export function NewsSwipeScreen({ navigation }: RootScreenProps<'NewsSwipe'>): ReactElement {
+export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwipe'>): ReactElement {
+  const q = route.params?.q;
+  const { newsQuery, stack } = useNewsSwipe(q);
+  const openContentItem = useOpenContentItem();
+
   return (
     <Screen>
-      <BackHeader title="News swipe" onBack={navigation.goBack} />
+      <BackHeader
+        variant="close"
+        title={q === undefined ? 'Headlines' : `Headlines for “${q}”`}
+        onBack={navigation.goBack}
+      />
+      <QueryView
+        query={newsQuery}
+        contentName="headlines"
+        skeleton={<CardStackSkeleton label="Loading headlines" />}
+      >
+        {() => (
+          <CardStack
+            {...stack}
+            renderCard={(article) => <ContentCard content={article} />}
+            endState={
+              <NewsSwipeEndState
+                query={newsQuery}
+                swipes={stack.swipes}
+                onUndo={stack.onUndo}
+                onClose={navigation.goBack}
+              />
+            }
+            onOpen={openContentItem}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,13 +1,27 @@
-import type { InsightItem } from '../services/api/types';
-
 const ACRONYM_PATTERN = /\b(ai|cv|hr|mba)\b/g;
 
-export function getInsightTitle({ itemType, item }: InsightItem): string {
+interface InterviewFields {
+  title: string;
+  leaderRole: string;
+  company: string;
+  durationSec: number;
+  thumbnailUrl: string | null;
+}
+
+type InsightFields =
+  | { itemType: 'interview'; item: InterviewFields }
+  | {
+      itemType: 'blog';
+      item: { title: string; authorName: string; readingTimeMin: number; imageUrl: string | null };
+    }
+  | { itemType: 'news'; item: { headline: string; sourceName: string; imageUrl: string | null } };
+
+export function getInsightTitle({ itemType, item }: InsightFields): string {
   return itemType === 'news' ? item.headline : item.title;
 }
 
 /** Returns the leader's role and company, the author or the publication. */
-export function getInsightSource({ itemType, item }: InsightItem): string {
+export function getInsightSource({ itemType, item }: InsightFields): string {
   switch (itemType) {
     case 'interview':
       return `${item.leaderRole}, ${item.company}`;
@@ -18,19 +32,23 @@ export function getInsightSource({ itemType, item }: InsightItem): string {
   }
 }
 
-export function getInsightImageUrl({ itemType, item }: InsightItem): string | null {
+export function getInsightImageUrl({ itemType, item }: InsightFields): string | null {
   return itemType === 'interview' ? item.thumbnailUrl : item.imageUrl;
 }
 
 /** Returns "7 min" or "4 min read". A news article has no duration. */
-export function formatInsightDuration({ itemType, item }: InsightItem): string | undefined {
+export function formatInsightDuration({ itemType, item }: InsightFields): string | undefined {
   if (itemType === 'news') return undefined;
-  return itemType === 'interview' ? formatDuration(item.durationSec) : `${item.readingTimeMin} min read`;
+  return itemType === 'interview'
+    ? formatDuration(item.durationSec)
+    : `${item.readingTimeMin}\u00A0min\u00A0read`;
 }
 
-/** Returns "45 sec" or "7 min". */
+/** Returns "45 sec" or "7 min", with a no-break space. */
 export function formatDuration(durationSec: number): string {
-  return durationSec < 60 ? `${Math.max(1, durationSec)} sec` : `${Math.round(durationSec / 60)} min`;
+  return durationSec < 60
+    ? `${Math.max(1, durationSec)}\u00A0sec`
+    : `${Math.round(durationSec / 60)}\u00A0min`;
 }
 
 /** Returns "0:07" or "12:30". */

@@ -1,0 +1,39 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenContentItem } from '../../hooks/useOpenContentItem';
+import type { BlogItem } from '../../services/api/types';
+import { radii, spacing } from '../../theme';
+import { formatBlogCategory, formatInsightDuration } from '../../utils/insightFormatting';
+import { Card, Text, Touchable } from '../ui';
+import { InsightCover } from './InsightCover';
+
+export const BlogPostRow = memo(function BlogPostRow({ insight }: { insight: BlogItem }): ReactElement {
+  const openContentItem = useOpenContentItem();
+  const { item: post } = insight;
+
+  return (
+    <Card hasPadding={false}>
+      <Touchable style={styles.row} onPress={() => openContentItem(insight)}>
+        <View style={styles.text}>
+          <Text variant="badge" color="success" numberOfLines={1}>
+            {formatBlogCategory(post.category)}
+          </Text>
+          <Text variant="cardTitle" numberOfLines={4}>
+            {post.title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {post.authorName} · {formatInsightDuration(insight)}
+          </Text>
+        </View>
+        <InsightCover insight={insight} style={styles.cover} />
+      </Touchable>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
+  text: { flex: 1, gap: spacing.xs },
+  cover: { width: '27%', aspectRatio: 1, borderRadius: radii.tile },
+});

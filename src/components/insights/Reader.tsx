@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import type { BlogItem, NewsItem } from '../../services/api/types';
+import { radii, spacing } from '../../theme';
+import { getInsightTitle } from '../../utils/insightFormatting';
+import { CONTENT_TYPES, Divider, Text } from '../ui';
+import { InsightCover } from './InsightCover';
+import { ReaderScrollView } from './ReaderScrollView';
+import { RelatedInsights } from './RelatedInsights';
+import { TopicBadges } from './TopicBadges';
+
+const LONG_TITLE_LENGTH = 90;
+
+interface ReaderProps {
+  insight: BlogItem | NewsItem;
+  /** The line above the title. */
+  overline: string;
+  byline: ReactNode;
+  /** Shown above the cover. */
+  notice: ReactNode;
+}
+
+/** The page of a blog post or news article. `children` is its text. */
+export function Reader({
+  insight,
+  overline,
+  byline,
+  notice,
+  children,
+}: PropsWithChildren<ReaderProps>): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const title = getInsightTitle(insight);
+
+  return (
+    <ReaderScrollView>
+      {notice}
+      <InsightCover insight={insight} style={styles.cover} />
+      <View style={styles.titles}>
+        <Text variant="captionStrong" color={CONTENT_TYPES[insight.itemType].tone}>
+          {overline}
+        </Text>
+        <Text role="heading" variant={isCompact || title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
+          {title}
+        </Text>
+      </View>
+      {byline}
+      <Divider />
+      {children}
+      <TopicBadges topicIds={insight.item.topics} />
+      <RelatedInsights itemType={insight.itemType} itemId={insight.itemId} />
+    </ReaderScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 2, borderRadius: radii.sheet },
+  titles: { gap: spacing.sm },
+});
