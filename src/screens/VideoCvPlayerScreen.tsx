@@ -1,12 +1,79 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { BackHeader, Screen } from '../components/ui';
+import { QueryView } from '../components/query';
+import {
+  BackHeader,
+  Button,
+  ButtonRow,
+  ContentScrollView,
+  EmptyState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '../components/ui';
+import { DarkScreenScope } from '../components/video-cv/DarkScreenScope';
+import { DeleteVideoCvButton } from '../components/video-cv/DeleteVideoCvButton';
+import { PortraitVideo } from '../components/video-cv/PortraitVideo';
 import type { RootScreenProps } from '../navigation/types';
+import { toApiError } from '../services/api/apiError';
+import { useGetVideoCvQuery } from '../store/api/videoCvEndpoints';
+import { radii, spacing } from '../theme';
 
-export function VideoCvPlayerScreen({ navigation }: RootScreenProps<'VideoCvPlayer'>): ReactElement {
+export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'VideoCvPlayer'>): ReactElement {
+  const { videoCvId } = route.params;
+  const videoQuery = useGetVideoCvQuery(videoCvId);
+  const isNotFound = toApiError(videoQuery.error).status === 404;
+  const openRecorder = (): void => navigation.replace('VideoCvRecorder');
+
+  const actions = (
+    <ButtonRow>
+      <DeleteVideoCvButton videoCvId={videoCvId} onDeleted={navigation.goBack} />
+      <Button label="Record again" variant="secondary" onPress={openRecorder} />
+    </ButtonRow>
+  );
+
   return (
-    <Screen>
-      <BackHeader title="Video CV player" onBack={navigation.goBack} />
-    </Screen>
+    <DarkScreenScope>
+      <Screen actions={!isNotFound && actions}>
+        <BackHeader title="Your video CV" variant="close" onBack={navigation.goBack} />
+        <ContentScrollView contentContainerStyle={styles.content}>
+          <QueryView
+            query={videoQuery}
+            contentName="your video CV"
+            hasNotice={false}
+            skeleton={
+              <SkeletonGroup style={styles.skeleton}>
+                <Skeleton radius={radii.sheet} style={styles.skeleton} />
+              </SkeletonGroup>
+            }
+            notFoundState={
+              <EmptyState
+                icon="videocam-off"
+                tone="video"
+                title="This video is no longer here"
+                message="It was deleted or replaced on another device."
+                action={{ label: 'Record video CV', onPress: openRecorder }}
+              />
+            }
+          >
+            {({ playbackUrl }) => (
+              <>
+                {playbackUrl !== undefined && <PortraitVideo url={playbackUrl} />}
+                <Text variant="caption" color="textSecondary" align="center">
+                  Companies see this once they unlock your profile.
+                </Text>
+              </>
+            )}
+          </QueryView>
+        </ContentScrollView>
+      </Screen>
+    </DarkScreenScope>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  skeleton: { flex: 1 },
+});
