@@ -21,6 +21,7 @@ const WORD_PATTERN = new RegExp(
 // Soft hyphens, zero-width joiners and emoji variation selectors.
 const INVISIBLE_CHARACTER_PATTERN = /(?!\u200b)\p{Default_Ignorable_Code_Point}/gu;
 
+const POSSESSIVE_PATTERN = /(?<=\p{L})['’]s(?![\p{L}\p{N}])/gu;
 // The dots of "U.S." and the spaces of "R & D".
 const INITIALS_PATTERN = /(?<![\p{L}\p{N}'’])[a-z](?:(?:\.[a-z])+| & [a-z])(?![\p{L}\p{N}+#])/gu;
 
@@ -36,6 +37,7 @@ function splitBigrams(text: string): string[] {
 export function splitWords(text: string): string[] {
   const foldedText = foldText(text)
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(POSSESSIVE_PATTERN, '')
     .replace(INITIALS_PATTERN, (initials) => initials.replace(/[. ]/g, ''));
   const words: string[] = [];
   for (const word of foldedText.match(WORD_PATTERN) ?? []) {

@@ -38,6 +38,7 @@ describe('words', () => {
     ['HR', 'HR Assistant', ['H&R Tax Assistant']],
     ['C', 'C & C++ Developer', ['Analyst, Washington D.C.']],
     ['J.P. Marlow', 'JPMarlow Analyst', []],
+    ["master's", 'Masters Trainee', []],
     ['phd', 'Ph.D. Researcher', []],
     ['HR', 'Human Resources Assistant', ['Human Rights Officer']],
     ['human resources', 'HR Assistant', ['Natural Resources Analyst']],
@@ -93,7 +94,7 @@ describe('prefixes', () => {
     ['engineeri', 'Engineering Graduate', []],
     ['strategie', 'Trading Strategies Analyst', []],
     ['software eng', 'Software Engineer', ['Software Tester']],
-    ['data s', 'Data Scientist', ['Data Engineer']],
+    ['data s', 'Data Scientist', ['Data Engineer', "Master's Data Trainee"]],
     ['java', 'Java Developer', ['JavaScript Developer']],
     ['art', 'Art Handler', ['Artificial Intelligence Researcher']],
   ])('%j finds %j and not %j', async (q, expectedTitle, otherTitles) => {

@@ -20,7 +20,8 @@ export interface SearchText {
 
 /** Returns the single terms that stand for two adjacent words, such as "fintech", "r&d" or "hr". */
 function listJoinedTerms(words: string[]): string[][] {
-  if (words.length !== 2) return [];
+  // "data s" is not the plural of "data".
+  if (words.length !== 2 || words[1] === 's') return [];
   const abbreviations = listSynonyms(words.map(getTerm)).filter((terms) => terms.length === 1);
   return [[getTerm(words.join(''))], ...(words[1].length === 1 ? [[words.join('&')]] : []), ...abbreviations];
 }
