@@ -2,5 +2,6 @@
 export const STORAGE_KEYS = {
   tokens: 'dev:tokens',
   notificationPermission: 'dev:notification-permission',
+  cameraPermission: 'dev:camera-permission',
   launchMessage: 'dev:launch-message',
 };

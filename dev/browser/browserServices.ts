@@ -4,6 +4,7 @@ import { devSettings } from '../settings';
 import { browserHaptics, browserReminderScheduler } from './deviceLog';
 import { browserNotificationPermissions } from './notificationPermissions';
 import { browserTokenStorage } from './tokenStorage';
+import { browserVideoServices } from './videoServices';
 
 // react-native-web lacks this function, which ThemeProvider calls.
 Appearance.setColorScheme = (colorScheme) => {
@@ -19,5 +20,6 @@ export function createBrowserServices(): DevServices {
     pushService: new FakePushService(browserNotificationPermissions),
     notificationPermissions: browserNotificationPermissions,
     reminderScheduler: browserReminderScheduler,
+    ...browserVideoServices,
   };
 }
