@@ -5,6 +5,7 @@ import { createApiClient } from '../services/api/apiClient';
 import type { Services } from '../services/services';
 import { baseApi } from './api/baseApi';
 import { appBackgrounded, watchDeviceStatus } from './deviceStatus';
+import { addRevocationListener } from './revocationListener';
 import { rootReducer, type RootState } from './rootReducer';
 import { expireSession, restoreSession } from './sessionThunks';
 import { addSyncListener } from './sync/syncListener';
@@ -54,6 +55,7 @@ export function createAppStore(services: Services): AppStoreHandle {
   function startListeners(): () => void {
     addSyncListener(startListening);
     addTimeZoneListener(startListening);
+    addRevocationListener(startListening);
     addVideoUploadListener(startListening);
     // redux-persist writes on a timer, which does not run in a suspended app.
     startListening({ actionCreator: appBackgrounded, effect: () => persistor.flush() });

@@ -61,6 +61,18 @@ describe('sign-out', () => {
     expect(api.getRequests('POST /auth/revoke')).toMatchObject([{ body: { token: 'refresh-1' } }]);
   });
 
+  it('revokes the session on reconnection when it was offline', async () => {
+    const { services } = await renderApp();
+    device.setOnline(false);
+    await pressButton('Sign out');
+    expect(await services.tokenStorage.loadUnrevokedToken()).toBe('refresh-1');
+
+    device.setOnline(true);
+    await flushUpdates();
+
+    expect(await services.tokenStorage.loadUnrevokedToken()).toBeNull();
+  });
+
   it('removes the tokens', async () => {
     const { services } = await renderApp();
 

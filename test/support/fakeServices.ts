@@ -9,10 +9,14 @@ import { createFakeVideoServices } from './fakeVideoServices';
 
 export function createFakeTokenStorage(initialTokens: Tokens | null = null) {
   let storedTokens = initialTokens;
+  let unrevokedToken: string | null = null;
   return {
     loadTokens: async () => storedTokens,
     saveTokens: async (tokens: Tokens) => void (storedTokens = tokens),
     clearTokens: async () => void (storedTokens = null),
+    loadUnrevokedToken: async () => unrevokedToken,
+    saveUnrevokedToken: async (token: string) => void (unrevokedToken = token),
+    clearUnrevokedToken: async () => void (unrevokedToken = null),
   };
 }
 

@@ -25,6 +25,8 @@ export interface ApiClient {
   restoreSession(userId: string | null): Promise<boolean>;
   /** Discards the tokens at once and revokes them in the background. */
   endSession(): Promise<void>;
+  /** Sends the revocation of an ended session, if one is outstanding. Never rejects. */
+  revokeEndedSession(): Promise<void>;
 }
 
 interface ApiClientOptions {
@@ -88,8 +90,20 @@ export function createApiClient({ apiUrl, tokenStorage, onSessionExpired }: ApiC
     return sendAttempt();
   }
 
+  async function revokeEndedSession(): Promise<void> {
+    try {
+      const refreshToken = await tokenStorage.loadUnrevokedToken();
+      if (refreshToken === null) return;
+      await revokeSession(httpClient, refreshToken);
+      await tokenStorage.clearUnrevokedToken();
+    } catch {
+      // The token stays stored for the next attempt.
+    }
+  }
+
   return {
     sendWithAccessToken,
+    revokeEndedSession,
 
     sendRequest: (request) =>
       sendWithAccessToken((accessToken) =>
@@ -116,9 +130,11 @@ export function createApiClient({ apiUrl, tokenStorage, onSessionExpired }: ApiC
     },
 
     async endSession() {
-      if (currentSession) void revokeSession(httpClient, currentSession.tokens.refreshToken);
+      const endedSession = currentSession;
       currentSession = null;
+      if (endedSession) await tokenStorage.saveUnrevokedToken(endedSession.tokens.refreshToken);
       await tokenStorage.clearTokens();
+      void revokeEndedSession();
     },
   };
 }

@@ -43,10 +43,6 @@ export function refreshTokens(httpClient: HttpClient, refreshToken: string): Pro
   }).then(toTokens);
 }
 
-export async function revokeSession(httpClient: HttpClient, refreshToken: string): Promise<void> {
-  try {
-    await postForm(httpClient, '/auth/revoke', { token: refreshToken });
-  } catch {
-    // Signing out must work offline. The device has discarded the tokens, and the session expires.
-  }
+export function revokeSession(httpClient: HttpClient, refreshToken: string): Promise<void> {
+  return postForm(httpClient, '/auth/revoke', { token: refreshToken });
 }
