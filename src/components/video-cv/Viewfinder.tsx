@@ -104,4 +104,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   headerSpacer: { width: sizes.touchTarget },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  sideButton: { backgroundColor: colors.onMediaTint },
 }));

@@ -1,0 +1,40 @@
+import { File, Paths } from 'expo-file-system';
+
+import { nativeRecordingStorage } from '../../src/services/recordingStorage';
+
+function createCameraFile() {
+  const file = new File(Paths.cache, 'take.mov');
+  file.write('12345');
+  return file.uri;
+}
+
+afterEach(() => nativeRecordingStorage.deleteAllFiles());
+
+it('returns the saved file’s name and size', async () => {
+  expect(await nativeRecordingStorage.saveFile(createCameraFile())).toEqual({
+    fileName: 'take.mov',
+    sizeBytes: 5,
+  });
+});
+
+it('moves the file from the cache to the document directory', async () => {
+  const temporaryUri = createCameraFile();
+
+  const { fileName } = await nativeRecordingStorage.saveFile(temporaryUri);
+
+  expect(new File(temporaryUri).exists).toBe(false);
+  expect(nativeRecordingStorage.hasFile(fileName)).toBe(true);
+  expect(nativeRecordingStorage.getFileUri(fileName)).toContain(Paths.document.uri);
+});
+
+it('deletes every saved file', async () => {
+  const { fileName } = await nativeRecordingStorage.saveFile(createCameraFile());
+
+  nativeRecordingStorage.deleteAllFiles();
+
+  expect(nativeRecordingStorage.hasFile(fileName)).toBe(false);
+});
+
+it('accepts a deletion before the first recording', () => {
+  expect(() => nativeRecordingStorage.deleteAllFiles()).not.toThrow();
+});
