@@ -13,6 +13,8 @@ export function CompanyJobsScreen({ navigation, route }: RootScreenProps<'Compan
   const { companyId, companyName } = route.params;
   const { company, isHidden, jobsQuery } = useCompanyJobs(companyId);
   const name = company?.name ?? companyName;
+  // A description would push "Show company again" off a small screen.
+  const description = isHidden ? null : company?.description;
   const hasJobs = Boolean(jobsQuery.data?.length);
 
   return (
@@ -23,7 +25,9 @@ export function CompanyJobsScreen({ navigation, route }: RootScreenProps<'Compan
         query={jobsQuery}
         header={
           <View style={styles.header}>
-            {name !== undefined && <CompanyHeader {...company} id={companyId} name={name} />}
+            {name !== undefined && (
+              <CompanyHeader {...company} id={companyId} name={name} description={description} />
+            )}
             {hasJobs && <SectionHeading title="Open jobs" />}
           </View>
         }

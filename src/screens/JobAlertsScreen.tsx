@@ -25,7 +25,7 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
         header={
           alertCount > 0 ? (
             <Text variant="caption" color="textSecondary">
-              {alertCount} of {MAX_JOB_ALERT_COUNT} alerts. We check for new jobs every morning.
+              {alertCount} of {MAX_JOB_ALERT_COUNT} alerts · Checked every morning
             </Text>
           ) : undefined
         }
@@ -34,7 +34,7 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
             icon="notifications"
             secondaryIcon="search"
             title="Hear about new jobs first"
-            message="Search for the job you want, then tap “Alert me”."
+            message="Tap “Alert me” on any search, and we’ll look out for new matches."
             action={{ label: 'Search jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}
           />
         }

@@ -35,7 +35,9 @@ export const JobAlertRow = memo(function JobAlertRow({ alert, topics = [] }: Job
       >
         <IconTile icon={hasNewJobs ? 'notifications' : 'notifications-outline'} tone={tone} size={44} />
         <View style={styles.text}>
-          <Text variant="cardTitle">{title}</Text>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {title}
+          </Text>
           {filterLabels.length > 0 && (
             <Text variant="caption" color="textSecondary">
               {filterLabels.join(' · ')}

@@ -18,7 +18,7 @@ export function HiddenCompanyState({ companyId }: { companyId: string }): ReactE
       icon="eye-off"
       secondaryIcon="business"
       title="You’ve hidden this company"
-      message="You don’t see its jobs, and it can’t see your profile."
+      message="You don’t see its jobs, and its recruiters can’t see your profile."
       action={{ label: 'Show company again', isSubmitting: isLoading, onPress: showCompany }}
     />
   );
