@@ -41,7 +41,7 @@ export function SavedJobList({
             icon="time"
             secondaryIcon="checkmark"
             title="Nothing is closing soon"
-            message="None of your saved jobs closes in the next 7 days."
+            message="Saved jobs appear here during the last week before their deadline."
             action={{ label: 'Show all saved jobs', onPress: () => onFilterChange(false) }}
           />
         ) : (

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -27,6 +27,7 @@ export function SwipeToRemove({
 }: PropsWithChildren<SwipeToRemoveProps>): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const [isRemoving, setIsRemoving] = useState(false);
   const rowHeight = useSharedValue(0);
   const offsetX = useSharedValue(0);
   const collapseProgress = useSharedValue(0);
@@ -37,9 +38,10 @@ export function SwipeToRemove({
     .failOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offsetX.set(Math.min(0, translationX)))
     .onEnd((event, isReleased) => {
-      const isRemoved = isReleased && getSwipeDirection(event) === 'left';
-      offsetX.set(withTiming(isRemoved ? -width : 0, SLIDE_TIMING));
-      if (!isRemoved) return;
+      const isSwiped = isReleased && getSwipeDirection(event) === 'left';
+      offsetX.set(withTiming(isSwiped ? -width : 0, SLIDE_TIMING));
+      if (!isSwiped) return;
+      scheduleOnRN(setIsRemoving, true);
       collapseProgress.set(
         withTiming(1, COLLAPSE_TIMING, (isFinished) => {
           if (isFinished) scheduleOnRN(onRemove);
@@ -65,7 +67,10 @@ export function SwipeToRemove({
         </Text>
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={slideStyle}>{children}</Animated.View>
+        <Animated.View style={slideStyle}>
+          {/* The new key discards the press that began the drag, so its release cannot open the row. */}
+          <Fragment key={String(isRemoving)}>{children}</Fragment>
+        </Animated.View>
       </GestureDetector>
     </Animated.View>
   );

@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import {
+  buildBlogItem,
+  buildDeck,
+  buildDeckCard,
+  buildInterviewItem,
+  buildJobItem,
+  buildNewsItem,
+  renderApp,
+} from '../support';
+import { renderJobDeck } from './support';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+function resizeWindow(width: number, height: number, fontScale: number) {
+  act(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width, height, fontScale } }));
+}
+
+beforeEach(() => resizeWindow(390, 844, 1));
+
+test.each([
+  { badge: 'Job', content: buildJobItem(), title: 'Graduate Analyst', source: /Halden Capital/ },
+  {
+    badge: 'Interview',
+    content: buildInterviewItem(),
+    title: 'Your first ninety days',
+    source: /Halden Capital/,
+  },
+  { badge: 'Blog', content: buildBlogItem(), title: 'How I cut my CV to one page', source: /Priya Nair/ },
+  { badge: 'Article', content: buildNewsItem(), title: 'Graduate hiring rises', source: /Campus Ledger/ },
+])(
+  'a card of type $badge has a badge, title, source, image and reason',
+  async ({ badge, content, title, source }) => {
+    await renderApp({ data: { deck: buildDeck([buildDeckCard(content, { reason: 'Matches Law' })]) } });
+
+    for (const text of [badge, title, source, 'Matches Law'])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByTestId('topic-art', { includeHiddenElements: true })).toBeOnTheScreen();
+  },
+);
+
+test('screen readers reach only the top card', async () => {
+  await renderJobDeck(3);
+
+  expect(screen.getAllByText(/^Job \d$/)).toHaveLength(1);
+});
+
+test('on a small phone, the cards scroll only when text is enlarged', async () => {
+  resizeWindow(320, 568, 1);
+  await renderJobDeck(1);
+  expect(screen.queryByTestId('card-stack-scroll-view')).toBeNull();
+
+  resizeWindow(320, 568, 2);
+
+  expect(screen.getByTestId('card-stack-scroll-view')).toContainElement(screen.getByText('Job 1'));
+});
