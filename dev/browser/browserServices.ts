@@ -2,6 +2,7 @@ import { Appearance } from 'react-native';
 import { FakePushService, type DevServices } from '../FakePushService';
 import { devSettings } from '../settings';
 import { browserHaptics, browserReminderScheduler } from './deviceLog';
+import { browserFileSharer } from './fileSharer';
 import { browserNotificationPermissions } from './notificationPermissions';
 import { browserTokenStorage } from './tokenStorage';
 import { browserVideoServices } from './videoServices';
@@ -20,6 +21,7 @@ export function createBrowserServices(): DevServices {
     pushService: new FakePushService(browserNotificationPermissions),
     notificationPermissions: browserNotificationPermissions,
     reminderScheduler: browserReminderScheduler,
+    fileSharer: browserFileSharer,
     ...browserVideoServices,
   };
 }

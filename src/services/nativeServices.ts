@@ -1,5 +1,6 @@
 import { nativeCamera } from './camera';
 import { nativeChunkUploader } from './chunkUploader';
+import { nativeFileSharer } from './fileSharer';
 import { nativePosterGenerator } from './posterGenerator';
 import { nativeRecordingStorage } from './recordingStorage';
 import { nativeHaptics } from './haptics';
@@ -20,6 +21,7 @@ export function createNativeServices(apiUrl: string): Services {
     pushService: createNativePushService(),
     notificationPermissions: nativeNotificationPermissions,
     reminderScheduler: createNativeReminderScheduler(),
+    fileSharer: nativeFileSharer,
     camera: nativeCamera,
     chunkUploader: nativeChunkUploader,
     posterGenerator: nativePosterGenerator,

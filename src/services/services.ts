@@ -1,5 +1,6 @@
 import type { Camera } from './camera';
 import type { ChunkUploader } from './chunkUploader';
+import type { FileSharer } from './fileSharer';
 import type { PosterGenerator } from './posterGenerator';
 import type { RecordingStorage } from './recordingStorage';
 import type { Haptics } from './haptics';
@@ -19,6 +20,7 @@ export interface Services {
   pushService: PushService;
   notificationPermissions: NotificationPermissions;
   reminderScheduler: ReminderScheduler;
+  fileSharer: FileSharer;
   camera: Camera;
   chunkUploader: ChunkUploader;
   posterGenerator: PosterGenerator;

@@ -2,6 +2,8 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/baseApi';
 import { cacheReducers } from './cache/cacheReducers';
+import { newUnlocksSlice } from './notifications/newUnlocksSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
 import { persistSlice, persistUserSlice } from './persistence';
 import { recentSearchesSlice } from './recentSearchesSlice';
 import { playbackProgressSlice } from './playbackProgressSlice';
@@ -14,6 +16,8 @@ import { videoUploadSlice } from './video-cv/uploadSlice';
 export const rootReducer = combineReducers({
   api: baseApi.reducer,
   ...cacheReducers,
+  newUnlocks: persistUserSlice(newUnlocksSlice),
+  notifications: persistUserSlice(notificationsSlice, { fields: ['hasSentPushToken'] }),
   recentSearches: persistUserSlice(recentSearchesSlice),
   playbackProgress: persistUserSlice(playbackProgressSlice),
   session: persistSlice(sessionSlice, { fields: ['userId'] }),

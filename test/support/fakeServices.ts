@@ -80,6 +80,7 @@ export function createFakeServices(
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playSuccess: jest.fn() },
     ...createFakeNotifications(notificationPermission),
     reminderScheduler: createFakeReminderScheduler(),
+    fileSharer: { shareJsonFile: jest.fn(async (_fileName: string, _json: string) => {}) },
     ...createFakeVideoServices(),
   } satisfies Services;
 }
