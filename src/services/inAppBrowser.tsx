@@ -1,0 +1,130 @@
+import { openURL } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+import {
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import { isWebUrl } from '../utils/isWebUrl';
+import { showToast } from './toast';
+
+/** The library passes any URL outside its whitelist to the system, so `filterRequest` decides instead. */
+const ALL_ORIGINS = ['*'];
+/** Pages use these schemes for frames and file previews. */
+const INLINE_URL_PATTERN = /^(about|blob|data):/i;
+const CONTACT_URL_PATTERN = /^(mailto|tel):/i;
+
+export interface BrowserLocation {
+  url: string;
+  canGoBack: boolean;
+}
+
+export interface BrowserViewHandle {
+  goBack(): void;
+  reloadPage(): void;
+}
+
+export interface BrowserViewProps {
+  ref: Ref<BrowserViewHandle>;
+  initialUrl: string;
+  onLocationChange: (location: BrowserLocation) => void;
+  /** `progress` is a fraction from 0 to 1. */
+  onProgress: (progress: number) => void;
+  /** The user touched the page or opened its keyboard, so it may hold unsent input. */
+  onInteraction: () => void;
+  onError: () => void;
+}
+
+export interface InAppBrowser {
+  /** Fills its parent. The page gets no bridge to the app, and no cookie of an earlier view. */
+  View: ComponentType<BrowserViewProps>;
+}
+
+/** Opens a link above the page, which keeps its form. A URL with any other scheme is ignored. */
+async function openLink(url: string): Promise<void> {
+  try {
+    if (isWebUrl(url)) await openBrowserAsync(url);
+    else if (CONTACT_URL_PATTERN.test(url)) await openURL(url);
+  } catch {
+    showToast('We couldn’t open that link.');
+  }
+}
+
+function filterRequest({ url }: { url: string }): boolean {
+  if (isWebUrl(url) || INLINE_URL_PATTERN.test(url)) return true;
+  void openLink(url);
+  return false;
+}
+
+function NativeBrowserView({
+  ref,
+  initialUrl,
+  onLocationChange,
+  onProgress,
+  onInteraction,
+  onError,
+}: BrowserViewProps): ReactElement {
+  const webViewRef = useRef<WebView>(null);
+  // Android cannot reuse a WebView whose render process has ended.
+  const [isProcessGone, setIsProcessGone] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    goBack: () => webViewRef.current?.goBack(),
+    reloadPage: () => (isProcessGone ? setIsProcessGone(false) : webViewRef.current?.reload()),
+  }));
+
+  useEffect(() => {
+    // A screen reader focuses a field without a touch event.
+    const subscription = Keyboard.addListener('keyboardDidShow', onInteraction);
+    return () => subscription.remove();
+  }, [onInteraction]);
+
+  function discardWebView(): void {
+    setIsProcessGone(true);
+    onLocationChange({ url: initialUrl, canGoBack: false });
+    onError();
+  }
+
+  return (
+    <View style={styles.container} onTouchStart={onInteraction}>
+      {!isProcessGone && (
+        <WebView
+          ref={webViewRef}
+          testID="web-view"
+          source={{ uri: initialUrl }}
+          // iOS keeps this view's cookies in memory; Android deletes all cookies when it mounts.
+          incognito
+          allowsBackForwardNavigationGestures
+          allowsInlineMediaPlayback
+          originWhitelist={ALL_ORIGINS}
+          onShouldStartLoadWithRequest={filterRequest}
+          onOpenWindow={({ nativeEvent }) => openLink(nativeEvent.targetUrl)}
+          onNavigationStateChange={({ url, canGoBack }) => {
+            if (isWebUrl(url)) onLocationChange({ url, canGoBack });
+          }}
+          onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+          onError={(event) => {
+            // Suppresses the library's own error view.
+            event.preventDefault();
+            onError();
+          }}
+          onContentProcessDidTerminate={onError}
+          onRenderProcessGone={discardWebView}
+        />
+      )}
+    </View>
+  );
+}
+
+export const nativeInAppBrowser: InAppBrowser = { View: NativeBrowserView };
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
