@@ -3,6 +3,7 @@ import { FakePushService, type DevServices } from '../FakePushService';
 import { devSettings } from '../settings';
 import { browserHaptics, browserReminderScheduler } from './deviceLog';
 import { browserFileSharer } from './fileSharer';
+import { frameInAppBrowser } from './inAppBrowser';
 import { browserNotificationPermissions } from './notificationPermissions';
 import { browserTokenStorage } from './tokenStorage';
 import { browserVideoServices } from './videoServices';
@@ -22,6 +23,7 @@ export function createBrowserServices(): DevServices {
     notificationPermissions: browserNotificationPermissions,
     reminderScheduler: browserReminderScheduler,
     fileSharer: browserFileSharer,
+    inAppBrowser: frameInAppBrowser,
     ...browserVideoServices,
   };
 }

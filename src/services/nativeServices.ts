@@ -1,6 +1,7 @@
 import { nativeCamera } from './camera';
 import { nativeChunkUploader } from './chunkUploader';
 import { nativeFileSharer } from './fileSharer';
+import { nativeInAppBrowser } from './inAppBrowser';
 import { nativePosterGenerator } from './posterGenerator';
 import { nativeRecordingStorage } from './recordingStorage';
 import { nativeHaptics } from './haptics';
@@ -22,6 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
     notificationPermissions: nativeNotificationPermissions,
     reminderScheduler: createNativeReminderScheduler(),
     fileSharer: nativeFileSharer,
+    inAppBrowser: nativeInAppBrowser,
     camera: nativeCamera,
     chunkUploader: nativeChunkUploader,
     posterGenerator: nativePosterGenerator,

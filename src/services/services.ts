@@ -1,6 +1,7 @@
 import type { Camera } from './camera';
 import type { ChunkUploader } from './chunkUploader';
 import type { FileSharer } from './fileSharer';
+import type { InAppBrowser } from './inAppBrowser';
 import type { PosterGenerator } from './posterGenerator';
 import type { RecordingStorage } from './recordingStorage';
 import type { Haptics } from './haptics';
@@ -21,6 +22,7 @@ export interface Services {
   notificationPermissions: NotificationPermissions;
   reminderScheduler: ReminderScheduler;
   fileSharer: FileSharer;
+  inAppBrowser: InAppBrowser;
   camera: Camera;
   chunkUploader: ChunkUploader;
   posterGenerator: PosterGenerator;

@@ -5,6 +5,7 @@ import { cacheReducers } from './cache/cacheReducers';
 import { newUnlocksSlice } from './notifications/newUnlocksSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { persistSlice, persistUserSlice } from './persistence';
+import { recentJobsSlice } from './recentJobsSlice';
 import { recentSearchesSlice } from './recentSearchesSlice';
 import { playbackProgressSlice } from './playbackProgressSlice';
 import { sessionSlice } from './sessionSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   ...cacheReducers,
   newUnlocks: persistUserSlice(newUnlocksSlice),
   notifications: persistUserSlice(notificationsSlice, { fields: ['hasSentPushToken'] }),
+  recentJobs: persistUserSlice(recentJobsSlice),
   recentSearches: persistUserSlice(recentSearchesSlice),
   playbackProgress: persistUserSlice(playbackProgressSlice),
   session: persistSlice(sessionSlice, { fields: ['userId'] }),

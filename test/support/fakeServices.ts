@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { nativeInAppBrowser } from '../../src/services/inAppBrowser';
 import type { NotificationPermissionStatus } from '../../src/services/notificationPermissions';
 import type { PushListener, PushMessage } from '../../src/services/pushService';
 import type { Reminder, ReminderKind } from '../../src/services/reminderScheduler';
@@ -81,6 +82,7 @@ export function createFakeServices(
     ...createFakeNotifications(notificationPermission),
     reminderScheduler: createFakeReminderScheduler(),
     fileSharer: { shareJsonFile: jest.fn(async (_fileName: string, _json: string) => {}) },
+    inAppBrowser: nativeInAppBrowser,
     ...createFakeVideoServices(),
   } satisfies Services;
 }

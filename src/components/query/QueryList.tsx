@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, type FlatListProps, RefreshControl, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../context/ThemeContext';
 import { hasQueryFailed, type ListQueryState } from '../../hooks/queryState';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme';
 import { NextPageFooter } from '../ui';
 import { QueryView } from './QueryView';
@@ -36,9 +36,8 @@ export function QueryList<Item>({
   contentContainerStyle,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const listRef = useRef<FlatList<Item>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(query.refetch);
   const { nextPage } = query;
   const contentStyle = [styles.content, contentContainerStyle];
 
@@ -46,12 +45,6 @@ export function QueryList<Item>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function fetchNextPage(): void {
     // After a failure only Retry fetches, or the footer's layout change would repeat the request.
@@ -91,15 +84,7 @@ export function QueryList<Item>({
               />
             )
           }
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshList}
-              tintColor={colors.accent}
-              colors={[colors.accent]}
-              progressBackgroundColor={colors.surface}
-            />
-          }
+          refreshControl={refreshControl}
         />
       )}
     </QueryView>
