@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Unlock } from '../../services/api/types';
+import { spacing } from '../../theme';
+import { formatCalendarDate } from '../../utils/dateFormatting';
+import { Badge, Card, CompanyLogo, Icon, Text, Touchable } from '../ui';
+
+interface UnlockRowProps {
+  unlock: Unlock;
+  isNew: boolean;
+}
+
+export const UnlockRow = memo(function UnlockRow({ unlock, isNew }: UnlockRowProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { id, companyId, companyName, companyLogoUrl, unlockedAt } = unlock;
+
+  return (
+    <Touchable
+      testID={`unlock-${id}`}
+      accessibilityHint="Opens this company’s jobs"
+      onPress={() => navigation.navigate('CompanyJobs', { companyId, companyName })}
+    >
+      <Card style={styles.card}>
+        <CompanyLogo name={companyName} logoUrl={companyLogoUrl} />
+        <View style={styles.text}>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {companyName}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatCalendarDate(unlockedAt)}
+          </Text>
+        </View>
+        <View style={styles.accessories}>
+          {isNew && <Badge label="New" tone="danger" />}
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  accessories: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
