@@ -6,6 +6,7 @@ import { useServices } from '../context/ServicesContext';
 import { useAppSelector } from '../store/hooks';
 import { selectApplications, selectFavourites } from '../store/sync/selectors';
 import { buildDeadlineReminders } from '../utils/deadlineReminders';
+import { useNotificationPermission } from './useNotificationPermission';
 import { useNow } from './useNow';
 import { useSetting } from './useSetting';
 
@@ -21,20 +22,19 @@ const selectJobsAwaitingApplication = createSelector(
 
 /** Keeps the scheduled deadline reminders equal to the saved jobs that the user has not applied to. */
 export function useDeadlineReminders(): void {
-  const { notificationPermissions, reminderScheduler } = useServices();
+  const { reminderScheduler } = useServices();
+  const permissionStatus = useNotificationPermission();
   const jobs = useAppSelector(selectJobsAwaitingApplication, shallowEqual);
   const [isEnabled] = useSetting('isDeadlineReminderEnabled');
-  // now changes on each return to the app, which follows any change of permission or time zone.
+  // now changes on each return to the app, which follows any change of time zone.
   const now = useNow();
 
   useEffect(() => {
-    let isCurrent = true;
-    void notificationPermissions.getStatus().then((status) => {
-      const reminders = isEnabled && status === 'granted' ? buildDeadlineReminders(jobs, Date.now()) : [];
-      if (isCurrent) void reminderScheduler.replaceReminders('deadline', reminders);
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [isEnabled, jobs, notificationPermissions, now, reminderScheduler]);
+    if (permissionStatus === null) return;
+    const shouldRemind = isEnabled && permissionStatus === 'granted';
+    void reminderScheduler.replaceReminders(
+      'deadline',
+      shouldRemind ? buildDeadlineReminders(jobs, now) : [],
+    );
+  }, [isEnabled, jobs, now, permissionStatus, reminderScheduler]);
 }

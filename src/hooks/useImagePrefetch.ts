@@ -2,14 +2,9 @@ import { Image } from 'expo-image';
 import { useEffect, useRef } from 'react';
 
 import type { ContentItem } from '../services/api/types';
-import { getCoverImageUrl } from '../utils/cardContent';
+import { getImageUrls } from '../services/contentImages';
 
 const PREFETCHED_CARD_COUNT = 4;
-
-function getImageUrls(content: ContentItem): string[] {
-  const logoUrl = content.itemType === 'job' ? content.item.companyLogoUrl : null;
-  return [getCoverImageUrl(content), logoUrl].filter((url) => url !== null);
-}
 
 /** Loads the images of the cards that follow the first of `items` into the cache, once each. */
 export function useImagePrefetch(items: ContentItem[] = []): void {

@@ -1,8 +1,5 @@
-import moment from 'moment';
-
 import { isJobClosed } from './jobDeadline';
-
-const REMINDER_HOUR = 9;
+import { getReminderTime } from './reminderTime';
 
 /** Most urgent first, which is their order within a message. */
 const LEAD_TIMES = [
@@ -53,7 +50,7 @@ export function buildDeadlineReminders(jobs: RemindedJob[], now: number): Deadli
 
   for (const { dayCount, text } of LEAD_TIMES) {
     for (const { title, company, deadline } of datedJobs) {
-      const time = moment(deadline).subtract(dayCount, 'days').hour(REMINDER_HOUR).valueOf();
+      const time = getReminderTime(deadline, -dayCount);
       const dueJob = { name: `${title} at ${company}`, leadTimeText: text };
       if (time > now) dueJobsByTime.set(time, [...(dueJobsByTime.get(time) ?? []), dueJob]);
     }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCardCompact } from '../../hooks/useIsCardCompact';
 import type { ContentItem } from '../../services/api/types';
 import { spacing } from '../../theme';
-import { getCardText } from '../../utils/cardContent';
+import { formatInsightDuration, getInsightSource, getInsightTitle } from '../../utils/insightFormatting';
+import { formatCompanyAndLocation } from '../../utils/jobFormatting';
 import { JobBadges } from '../jobs/JobBadges';
 import { MatchReason } from '../jobs/MatchReason';
 import { Divider, Text } from '../ui';
@@ -15,6 +16,16 @@ interface ContentCardProps {
   content: ContentItem;
   /** Why the item is suggested. */
   reason?: string;
+}
+
+function getCardText(content: ContentItem): { title: string; source: string } {
+  if (content.itemType === 'job') {
+    return { title: content.item.title, source: formatCompanyAndLocation(content.item) };
+  }
+  return {
+    title: getInsightTitle(content),
+    source: [getInsightSource(content), formatInsightDuration(content)].filter(Boolean).join(' · '),
+  };
 }
 
 /** The face of a card in a CardStack. */

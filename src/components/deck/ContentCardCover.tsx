@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ContentItem } from '../../services/api/types';
+import { getCoverImageUrl } from '../../services/contentImages';
 import { spacing } from '../../theme';
-import { getCoverImageUrl } from '../../utils/cardContent';
 import { DeadlineBadge } from '../jobs/DeadlineBadge';
 import { BadgeRow, ContentTypeBadge, CoverArt, PlayOverlay } from '../ui';
 
