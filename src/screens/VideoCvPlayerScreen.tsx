@@ -19,17 +19,23 @@ import { PortraitVideo } from '../components/video-cv/PortraitVideo';
 import type { RootScreenProps } from '../navigation/types';
 import { toApiError } from '../services/api/apiError';
 import { useGetVideoCvQuery } from '../store/api/videoCvEndpoints';
+import { useAppSelector } from '../store/hooks';
+import { selectVideoUpload } from '../store/video-cv/uploadSlice';
 import { radii, spacing } from '../theme';
 
 export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'VideoCvPlayer'>): ReactElement {
   const { videoCvId } = route.params;
   const videoQuery = useGetVideoCvQuery(videoCvId);
+  const hasUpload = useAppSelector((state) => selectVideoUpload(state) !== null);
   const isNotFound = toApiError(videoQuery.error).status === 404;
   const openRecorder = (): void => navigation.replace('VideoCvRecorder');
 
-  const actions = (
+  const deleteButton = <DeleteVideoCvButton videoCvId={videoCvId} onDeleted={navigation.goBack} />;
+  const actions = hasUpload ? (
+    deleteButton
+  ) : (
     <ButtonRow>
-      <DeleteVideoCvButton videoCvId={videoCvId} onDeleted={navigation.goBack} />
+      {deleteButton}
       <Button label="Record again" variant="secondary" onPress={openRecorder} />
     </ButtonRow>
   );

@@ -4,7 +4,7 @@ const WORD_PATTERN = /[\u3040-\u9fff]{1,2}|[^\s\u3000-\u9fff]+/g;
 
 export const DEFAULT_PROMPTS = [
   { startSec: 0, text: 'Say who you are and what you study' },
-  { startSec: 15, text: 'Tell them about one thing you are proud of' },
+  { startSec: 15, text: 'Share one thing you are proud of' },
   { startSec: 40, text: 'Finish with the role you want, and why' },
 ];
 

@@ -19,7 +19,7 @@ async function enterScript(script: string) {
 
 it.each([
   [14, 'Say who you are and what you study'],
-  [15, 'Tell them about one thing you are proud of'],
+  [15, 'Share one thing you are proud of'],
   [40, 'Finish with the role you want, and why'],
 ])('after %i seconds, prompts "%s"', async (elapsedSec, prompt) => {
   await openRecorder();

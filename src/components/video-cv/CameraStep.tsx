@@ -39,7 +39,7 @@ export function CameraStep({ onRecorded, onClose }: CameraStepProps): ReactEleme
             secondaryIcon="lock-closed"
             tone="video"
             title={`Allow ${formatDeniedDevices(permissions)} access`}
-            message="GradDeck needs your camera and microphone to record your video CV. Nothing leaves your phone until you upload it."
+            message="GradDeck needs your camera and microphone to record your video CV. It stays on your phone until you upload it."
             action={{ label: 'Open settings', onPress: () => void openSettings() }}
           />
         )}

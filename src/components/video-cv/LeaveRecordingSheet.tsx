@@ -1,7 +1,6 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useAppDispatch } from '../../store/hooks';
 import { discardRecording } from '../../store/video-cv/recordingThunks';
 import { BottomSheet, Button, Text } from '../ui';
@@ -9,24 +8,15 @@ import { BottomSheet, Button, Text } from '../ui';
 /** While enabled, intercepts Close and Back to ask what should happen to the recording. */
 export function LeaveRecordingSheet({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useRootNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const closeSheet = (): void => setBlockedAction(undefined);
-
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-
-  function handleKeep(): void {
-    closeSheet();
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
+  const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(isEnabled);
 
   return (
     <BottomSheet
       title="Leave without uploading?"
-      isVisible={blockedAction !== undefined}
+      isVisible={isConfirming}
       actions={
         <>
-          <Button label="Keep for later" onPress={handleKeep} />
+          <Button label="Keep for later" onPress={confirmLeave} />
           {/* The recorder closes once it has no recording to show. */}
           <Button
             label="Discard recording"
@@ -35,7 +25,7 @@ export function LeaveRecordingSheet({ isEnabled }: { isEnabled: boolean }): Reac
           />
         </>
       }
-      onClose={closeSheet}
+      onClose={cancelLeave}
     >
       <Text color="textSecondary">
         Recruiters can’t see this recording yet. Keep it on this phone, and you can upload it from your

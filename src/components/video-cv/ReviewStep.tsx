@@ -87,7 +87,7 @@ export function ReviewStep({ upload, wasInterrupted, onRetake, onClose }: Review
         onConfirm={onRetake}
         onCancel={() => setIsRetakeDialogVisible(false)}
       />
-      <LeaveRecordingSheet isEnabled={needsUserAction} />
+      <LeaveRecordingSheet isEnabled={needsUserAction && !isRecordingUnusable(upload)} />
     </Screen>
   );
 }

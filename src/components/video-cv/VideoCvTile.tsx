@@ -33,7 +33,7 @@ export function VideoCvTile(): ReactElement {
         <VideoTileRow
           title={TITLE}
           badge={{ label: '1 min', tone: 'video', icon: 'time-outline' }}
-          message="Show recruiters the person behind the CV. Prompts guide you through it."
+          message="Show recruiters the person behind the CV, with prompts to guide you."
           thumbnail={
             <ThumbnailFrame>
               <Icon name="videocam" size={32} color="onMedia" />

@@ -26,6 +26,7 @@ interface VideoThumbnailProps {
 /** It keeps its first poster, so a different video needs a different `key`. */
 export function VideoThumbnail({ label, videoUrl, onPress }: VideoThumbnailProps): ReactElement {
   const poster = useVideoPoster(videoUrl);
+  const isCompact = useIsCompactLayout();
 
   return (
     <Touchable aria-label={label} onPress={() => onPress()}>
@@ -39,7 +40,7 @@ export function VideoThumbnail({ label, videoUrl, onPress }: VideoThumbnailProps
             style={StyleSheet.absoluteFill}
           />
         )}
-        <PlayOverlay size={32} position="bottomRight" />
+        <PlayOverlay size={isCompact ? 22 : 30} position="bottomRight" />
       </ThumbnailFrame>
     </Touchable>
   );

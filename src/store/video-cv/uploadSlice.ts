@@ -110,3 +110,8 @@ export const {
   processingFinished,
 } = videoUploadSlice.actions;
 export const { selectVideoUpload } = videoUploadSlice.selectors;
+
+export function isValidVideoUpload({ upload }: SliceState): boolean {
+  if (upload === null) return true;
+  return typeof upload.state?.status === 'string' && typeof upload.recording?.fileName === 'string';
+}
