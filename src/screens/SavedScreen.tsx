@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ApplicationList } from '../components/applications/ApplicationList';
 import { SavedInsightList } from '../components/insights/SavedInsightList';
 import { SavedJobList } from '../components/saved/SavedJobList';
 import { LargeTitleHeader, Screen, SegmentedControl } from '../components/ui';
@@ -35,6 +36,7 @@ export function SavedScreen({ navigation, route }: TabScreenProps<'Saved'>): Rea
           onBrowseJobs={() => navigation.navigate('Jobs')}
         />
       )}
+      {segment === 'applications' && <ApplicationList />}
       {segment === 'insights' && <SavedInsightList />}
     </Screen>
   );
