@@ -12,7 +12,7 @@ import { sessionSlice } from './sessionSlice';
 import { isValidSettings, settingsSlice } from './settingsSlice';
 import { isValidSyncQueue, syncQueueSlice } from './sync/syncQueueSlice';
 import { videoPromptsSlice } from './video-cv/promptsSlice';
-import { videoUploadSlice } from './video-cv/uploadSlice';
+import { isValidVideoUpload, videoUploadSlice } from './video-cv/uploadSlice';
 
 export const rootReducer = combineReducers({
   api: baseApi.reducer,
@@ -26,7 +26,7 @@ export const rootReducer = combineReducers({
   settings: persistSlice(settingsSlice, { isValid: isValidSettings }),
   syncQueue: persistSlice(syncQueueSlice, { isValid: isValidSyncQueue }),
   videoPrompts: persistUserSlice(videoPromptsSlice),
-  videoUpload: persistUserSlice(videoUploadSlice),
+  videoUpload: persistUserSlice(videoUploadSlice, { isValid: isValidVideoUpload }),
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
