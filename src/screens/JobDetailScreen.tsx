@@ -1,12 +1,43 @@
 import type { ReactElement } from 'react';
 
-import { BackHeader, Screen } from '../components/ui';
+import { JobDetailSkeleton } from '../components/job-detail/JobDetailSkeleton';
+import { JobPage } from '../components/job-detail/JobPage';
+import { QueryView } from '../components/query';
+import { BackHeader, ContentScrollView, EmptyState, Screen } from '../components/ui';
+import { useJobDetail } from '../hooks/useJobDetail';
 import type { RootScreenProps } from '../navigation/types';
+import { toApiError } from '../services/api/apiError';
 
-export function JobDetailScreen({ navigation }: RootScreenProps<'JobDetail'>): ReactElement {
+export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>): ReactElement {
+  const { jobId, summary } = route.params;
+  const jobQuery = useJobDetail(jobId, summary);
+
+  if (jobQuery.data && toApiError(jobQuery.error).status !== 404) {
+    // A deep link can replace the job on this screen; the key resets the sheets and the scroll position.
+    return <JobPage key={jobId} job={jobQuery.data} query={jobQuery} />;
+  }
+
   return (
     <Screen>
-      <BackHeader title="Job detail" onBack={navigation.goBack} />
+      <BackHeader onBack={navigation.goBack} />
+      <QueryView
+        query={jobQuery}
+        contentName="this job"
+        skeleton={<JobDetailSkeleton />}
+        notFoundState={
+          <ContentScrollView>
+            <EmptyState
+              icon="briefcase"
+              secondaryIcon="search"
+              title="We can’t find this job"
+              message="It may have been removed, or the link may be incomplete."
+              action={{ label: 'Browse jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}
+            />
+          </ContentScrollView>
+        }
+      >
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import type { StageChange } from '../../services/api/types';
+import { radii, spacing, tones } from '../../theme';
+import { formatCalendarDate } from '../../utils/dateFormatting';
+import { APPLICATION_STAGES } from '../jobs/applicationStages';
+import { Text } from '../ui';
+
+/** The date of each change, oldest first, with the current stage emphasised. */
+export function StageTimeline({ stageChanges }: { stageChanges: StageChange[] }): ReactElement {
+  const { colors } = useTheme();
+  const connectorColor = { backgroundColor: colors.divider };
+
+  return (
+    <View>
+      {stageChanges.map(({ stage, changedAt }, index) => {
+        const { label, tone } = APPLICATION_STAGES[stage];
+        const isCurrent = index === stageChanges.length - 1;
+        const dotColor = colors[isCurrent ? tones[tone].foreground : 'controlOutline'];
+        return (
+          <View key={index} accessible style={styles.change}>
+            <View style={styles.track}>
+              <View style={[styles.connector, index > 0 && connectorColor]} />
+              <View
+                style={[styles.dot, { borderColor: dotColor }, isCurrent && { backgroundColor: dotColor }]}
+              />
+              <View style={[styles.connector, !isCurrent && connectorColor]} />
+            </View>
+            <Text
+              variant={isCurrent ? 'captionStrong' : 'caption'}
+              color={isCurrent ? tones[tone].foreground : 'textSecondary'}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="right" style={styles.date}>
+              {formatCalendarDate(changedAt)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  track: { alignSelf: 'stretch', alignItems: 'center' },
+  connector: { flex: 1, width: 2 },
+  dot: { width: 10, height: 10, borderRadius: radii.full, borderWidth: 2 },
+  label: { paddingVertical: spacing.xs },
+  date: { flex: 1 },
+});
