@@ -16,7 +16,7 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'e2e/screenshots/**',
+  testIgnore: ['e2e/screenshots/**', 'e2e/benchmarks/**'],
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,

@@ -8,14 +8,14 @@ export type FileLoader = (requestPath: string) => Promise<Buffer>;
 
 const DEV_PROJECT_DIRECTORY = path.resolve(__dirname, '../../dev');
 
-export async function exportPreview(outputDirectory: string): Promise<FileLoader> {
+export async function exportPreview(outputDirectory: string, isMinified = false): Promise<FileLoader> {
   await promisify(execFile)(
     process.execPath,
     [
       require.resolve('expo/bin/cli'),
       'export',
       '--platform=web',
-      '--no-minify',
+      ...(isMinified ? [] : ['--no-minify']),
       `--output-dir=${outputDirectory}`,
     ],
     { cwd: DEV_PROJECT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' } },
