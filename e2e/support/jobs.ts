@@ -29,5 +29,5 @@ export async function openJobAlerts(page: Page) {
 /** Launches the app at `job` and follows the link to its company. */
 export async function openCompany(page: Page, user: User, job: { id: string; company: string }) {
   await launchApp(page, user, { path: `/jobs/${job.id}` });
-  await page.getByText(job.company, { exact: true }).filter({ visible: true }).first().tap();
+  await page.getByRole('link', { name: job.company, exact: true }).tap();
 }
