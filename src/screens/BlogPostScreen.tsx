@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { BlogPostBody } from '../components/insights/BlogPostBody';
 import { Byline, BYLINE_IMAGE_SIZE } from '../components/insights/Byline';
 import { InsightDetailLayout } from '../components/insights/InsightDetailLayout';
-import { ParagraphSkeleton } from '../components/insights/ParagraphSkeleton';
 import { Reader } from '../components/insights/Reader';
-import { QueryNotice, QueryView } from '../components/query';
-import { Avatar, MarkdownBody, SkeletonGroup } from '../components/ui';
+import { QueryNotice } from '../components/query';
+import { Avatar } from '../components/ui';
 import type { RootScreenProps } from '../navigation/types';
 import { useGetBlogPostQuery } from '../store/api/insightEndpoints';
 import { formatCalendarDate } from '../utils/dateFormatting';
@@ -35,19 +35,7 @@ export function BlogPostScreen({ route }: RootScreenProps<'BlogPost'>): ReactEle
             />
           }
         >
-          <QueryView
-            query={{ ...postQuery, data: postQuery.currentData }}
-            contentName="this post"
-            hasNotice={false}
-            skeleton={
-              <SkeletonGroup label="Loading the post">
-                <ParagraphSkeleton />
-                <ParagraphSkeleton />
-              </SkeletonGroup>
-            }
-          >
-            {({ body }) => <MarkdownBody source={body} variant="reader" />}
-          </QueryView>
+          <BlogPostBody query={{ ...postQuery, data: postQuery.currentData }} />
         </Reader>
       )}
     </InsightDetailLayout>

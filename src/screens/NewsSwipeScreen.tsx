@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CardStack } from '../components/deck/CardStack';
 import { CardStackSkeleton } from '../components/deck/CardStackSkeleton';
@@ -17,32 +18,39 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
 
   return (
     <Screen>
-      <BackHeader
-        variant="close"
-        title={q === undefined ? 'Headlines' : `Headlines for “${q}”`}
-        onBack={navigation.goBack}
-      />
-      <QueryView
-        query={newsQuery}
-        contentName="headlines"
-        skeleton={<CardStackSkeleton label="Loading headlines" />}
-      >
-        {() => (
-          <CardStack
-            {...stack}
-            renderCard={(article) => <ContentCard content={article} />}
-            endState={
-              <NewsSwipeEndState
-                query={newsQuery}
-                swipes={stack.swipes}
-                onUndo={stack.onUndo}
-                onClose={navigation.goBack}
-              />
-            }
-            onOpen={openContentItem}
-          />
-        )}
-      </QueryView>
+      <View style={styles.content}>
+        <BackHeader
+          variant="close"
+          title={q === undefined ? 'Headlines' : `Headlines for “${q}”`}
+          onBack={navigation.goBack}
+        />
+        <QueryView
+          query={newsQuery}
+          contentName="headlines"
+          skeleton={<CardStackSkeleton label="Loading headlines" />}
+        >
+          {() => (
+            <CardStack
+              {...stack}
+              renderCard={(article) => <ContentCard content={article} />}
+              endState={
+                <NewsSwipeEndState
+                  query={newsQuery}
+                  swipes={stack.swipes}
+                  onUndo={stack.onUndo}
+                  onClose={navigation.goBack}
+                />
+              }
+              onOpen={openContentItem}
+            />
+          )}
+        </QueryView>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Swiped cards stay mounted beyond the screen's edges.
+  content: { flex: 1, overflow: 'hidden' },
+});

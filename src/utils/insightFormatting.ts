@@ -1,4 +1,5 @@
 const ACRONYM_PATTERN = /\b(ai|cv|hr|mba)\b/g;
+const LONG_TITLE_LENGTH = 90;
 
 interface InterviewFields {
   title: string;
@@ -18,6 +19,11 @@ type InsightFields =
 
 export function getInsightTitle({ itemType, item }: InsightFields): string {
   return itemType === 'news' ? item.headline : item.title;
+}
+
+/** A detail screen sets a long title in smaller type. */
+export function isLongTitle(title: string): boolean {
+  return title.length > LONG_TITLE_LENGTH;
 }
 
 /** Returns the leader's role and company, the author or the publication. */

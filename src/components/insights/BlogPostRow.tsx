@@ -16,14 +16,15 @@ export const BlogPostRow = memo(function BlogPostRow({ insight }: { insight: Blo
     <Card hasPadding={false}>
       <Touchable style={styles.row} onPress={() => openContentItem(insight)}>
         <View style={styles.text}>
-          <Text variant="badge" color="success" numberOfLines={1}>
+          <Text variant="badge" color="success" numberOfLines={2}>
             {formatBlogCategory(post.category)}
+            <Text variant="badge" color="textSecondary">{` · ${formatInsightDuration(insight)}`}</Text>
           </Text>
           <Text variant="cardTitle" numberOfLines={4}>
             {post.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {post.authorName} · {formatInsightDuration(insight)}
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {post.authorName}
           </Text>
         </View>
         <InsightCover insight={insight} style={styles.cover} />

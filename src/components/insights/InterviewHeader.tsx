@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { InterviewSummary } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/dateFormatting';
-import { formatDuration } from '../../utils/insightFormatting';
+import { formatDuration, isLongTitle } from '../../utils/insightFormatting';
 import { Avatar, CompanyLogo, Text } from '../ui';
 import { Byline, BYLINE_IMAGE_SIZE } from './Byline';
 import { TopicBadges } from './TopicBadges';
@@ -22,7 +22,7 @@ export const InterviewHeader = memo(function InterviewHeader({
         <Text variant="captionStrong" color="video">
           Interview · {formatDuration(interview.durationSec)} · {formatCalendarDate(interview.publishedAt)}
         </Text>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={isLongTitle(interview.title) ? 'subheading' : 'heading'}>
           {interview.title}
         </Text>
       </View>

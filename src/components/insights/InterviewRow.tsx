@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createThemedStyles } from '../../context/ThemeContext';
 import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { InterviewItem } from '../../services/api/types';
-import { radii, spacing } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
 import { formatDuration, getInsightSource } from '../../utils/insightFormatting';
 import { Text, Touchable } from '../ui';
 import { InsightCover } from './InsightCover';
@@ -16,28 +17,42 @@ export const InterviewRow = memo(function InterviewRow({
 }: {
   insight: InterviewItem;
 }): ReactElement {
+  const styles = useStyles();
   const openContentItem = useOpenContentItem();
   const { item: interview } = insight;
 
   return (
     <Touchable style={styles.row} onPress={() => openContentItem(insight)}>
       <InsightCover insight={insight} style={styles.thumbnail}>
+        <View style={styles.duration}>
+          <Text variant="badge" color="onMedia" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {formatDuration(interview.durationSec)}
+          </Text>
+        </View>
         <WatchProgressBar interview={interview} />
       </InsightCover>
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={3}>
           {interview.title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={3}>
-          {getInsightSource(insight)} · {formatDuration(interview.durationSec)}
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {getInsightSource(insight)}
         </Text>
       </View>
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.tile },
+  duration: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.badge / 2,
+    backgroundColor: colors.mediaScrim,
+  },
   text: { flex: 1, gap: spacing.xs },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ListQueryState } from '../../hooks/queryState';
+import { hasQueryFailed, type ListQueryState } from '../../hooks/queryState';
 import type { CardStackOptions } from '../../hooks/useCardStack';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { InsightItem } from '../../services/api/types';
@@ -21,8 +21,9 @@ function formatSummary(savedCount: number): string {
 export function NewsSwipeEndState({ query, swipes, onUndo, onClose }: NewsSwipeEndStateProps): ReactElement {
   const isOnline = useIsOnline();
   const lastSwipe = swipes.at(-1);
+  const hasFailed = hasQueryFailed(query) || query.nextPage?.hasError;
 
-  if (query.nextPage && query.isFetching) return <CardStackSkeleton label="Loading more headlines" />;
+  if (query.nextPage && !hasFailed) return <CardStackSkeleton label="Loading more headlines" />;
   return (
     <ContentScrollView>
       {query.nextPage ? (

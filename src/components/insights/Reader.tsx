@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { BlogItem, NewsItem } from '../../services/api/types';
 import { radii, spacing } from '../../theme';
-import { getInsightTitle } from '../../utils/insightFormatting';
+import { getInsightTitle, isLongTitle } from '../../utils/insightFormatting';
 import { CONTENT_TYPES, Divider, Text } from '../ui';
 import { InsightCover } from './InsightCover';
 import { ReaderScrollView } from './ReaderScrollView';
 import { RelatedInsights } from './RelatedInsights';
 import { TopicBadges } from './TopicBadges';
-
-const LONG_TITLE_LENGTH = 90;
 
 interface ReaderProps {
   insight: BlogItem | NewsItem;
@@ -36,12 +34,12 @@ export function Reader({
   return (
     <ReaderScrollView>
       {notice}
-      <InsightCover insight={insight} style={styles.cover} />
+      <InsightCover insight={insight} style={[styles.cover, isCompact && styles.compactCover]} />
       <View style={styles.titles}>
         <Text variant="captionStrong" color={CONTENT_TYPES[insight.itemType].tone}>
           {overline}
         </Text>
-        <Text role="heading" variant={isCompact || title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
+        <Text role="heading" variant={isCompact || isLongTitle(title) ? 'heading' : 'title'}>
           {title}
         </Text>
       </View>
@@ -56,5 +54,6 @@ export function Reader({
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 2, borderRadius: radii.sheet },
+  compactCover: { aspectRatio: 3 },
   titles: { gap: spacing.sm },
 });

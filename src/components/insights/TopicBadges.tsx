@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTopics } from '../../hooks/useTopics';
-import { Badge, BadgeRow, getTopicIcon } from '../ui';
+import { Badge, BadgeRow } from '../ui';
 
 export function TopicBadges({ topicIds }: { topicIds: string[] }): ReactElement | null {
   const topics = useTopics().data?.filter(({ id }) => topicIds.includes(id));
@@ -10,7 +10,7 @@ export function TopicBadges({ topicIds }: { topicIds: string[] }): ReactElement 
   return (
     <BadgeRow>
       {topics.map(({ id, name }) => (
-        <Badge key={id} label={name} icon={getTopicIcon(id)} tone="accent" />
+        <Badge key={id} label={name} />
       ))}
     </BadgeRow>
   );

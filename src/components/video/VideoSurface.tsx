@@ -51,9 +51,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   buffering: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
+    alignSelf: 'flex-start',
     gap: spacing.sm,
-    marginTop: spacing.md,
+    margin: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
