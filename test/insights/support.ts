@@ -1,0 +1,43 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates, openTab, renderApp, type RenderAppOptions } from '../support';
+import type { FakeVideoPlayer } from '../support/fakeVideoPlayer';
+import { advanceTime } from '../support/jobSearch';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+export { advanceTime, pressButton } from '../support/jobSearch';
+
+export async function renderInsightsTab(options?: RenderAppOptions<object>) {
+  const app = await renderApp(options);
+  await openTab('Insights');
+  return app;
+}
+
+export async function openSegment(name: string) {
+  fireEvent.press(screen.getAllByRole('tab', { name })[0]);
+  await flushUpdates();
+  await flushUpdates();
+}
+
+export async function pressText(text: string | RegExp) {
+  fireEvent.press(await screen.findByText(text));
+  await flushUpdates();
+  await flushUpdates();
+}
+
+/** Requires fake timers. */
+export async function searchInsights(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Search insights'), text);
+  await advanceTime(DEBOUNCE_DELAY_MS);
+  await flushUpdates();
+}
+
+export function getPlayer(): FakeVideoPlayer {
+  return screen.getByTestId('video-view').props.player;
+}
+
+export async function emitPlayerEvent(eventName: string, payload?: object) {
+  act(() => getPlayer().emit(eventName, payload));
+  await flushUpdates();
+}
