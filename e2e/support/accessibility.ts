@@ -10,7 +10,7 @@ const TARGET_SELECTOR = ['a[href]', 'button', 'input', 'select', 'textarea']
 
 export async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], iframes: false })
     .withTags(WCAG_TAGS)
     // Skips cross-origin frames, which hold other people's pages, and opens no helper tab.
     .setLegacyMode()
