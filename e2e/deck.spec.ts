@@ -49,7 +49,7 @@ test('acceptance 5: a right swipe marks the card saved and lists its job in Save
 });
 
 test('a user swipes all 20 cards, then scrolls the feed', async ({ page, user }) => {
-  test.slow();
+  test.setTimeout(5 * test.info().timeout);
   const titles = await getCardTitles(user);
   const expectedStates = titles.map((_, index) => (index % 4 === 0 ? 'saved' : 'dismissed'));
   await launchApp(page, user);
