@@ -26,7 +26,7 @@ export function UnlocksScreen({ navigation }: RootScreenProps<'Unlocks'>): React
     if (query.data?.length === 0) return undefined;
     return (
       <Text variant="caption" color="textSecondary">
-        These companies unlocked your profile. Open one to see its jobs.
+        {'These companies unlocked your profile.\nOpen one to see its jobs.'}
       </Text>
     );
   }

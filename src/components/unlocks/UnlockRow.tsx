@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Unlock } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/dateFormatting';
-import { Badge, Card, CompanyLogo, Icon, Text, Touchable } from '../ui';
+import { Badge, BadgeRow, Card, CompanyLogo, Icon, Text, Touchable } from '../ui';
 
 interface UnlockRowProps {
   unlock: Unlock;
@@ -28,14 +28,14 @@ export const UnlockRow = memo(function UnlockRow({ unlock, isNew }: UnlockRowPro
           <Text variant="cardTitle" numberOfLines={3}>
             {companyName}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {formatCalendarDate(unlockedAt)}
-          </Text>
+          <BadgeRow style={styles.details}>
+            {isNew && <Badge label="New" tone="danger" />}
+            <Text variant="caption" color="textSecondary">
+              {formatCalendarDate(unlockedAt)}
+            </Text>
+          </BadgeRow>
         </View>
-        <View style={styles.accessories}>
-          {isNew && <Badge label="New" tone="danger" />}
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        </View>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Card>
     </Touchable>
   );
@@ -43,6 +43,6 @@ export const UnlockRow = memo(function UnlockRow({ unlock, isNew }: UnlockRowPro
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-  accessories: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flex: 1, gap: spacing.xs },
+  details: { alignItems: 'center' },
 });

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { device, flushUpdates, openTab, renderApp, type RenderAppOptions } from '../support';
+import { pressButton } from '../support/jobSearch';
+
+export { pressButton };
+
+/** Opens the Profile tab, then the screen behind its button `name`. */
+export async function renderFromProfile(name: string | RegExp, options?: RenderAppOptions<object>) {
+  const app = await renderApp(options);
+  await openTab('Profile');
+  await pressButton(name);
+  return app;
+}
+
+export function getSwitch(name: string) {
+  return screen.getByRole('switch', { name });
+}
+
+export async function toggleSwitch(name: string) {
+  fireEvent.press(getSwitch(name));
+  await flushUpdates();
+}
+
+export async function returnToApp() {
+  device.setAppState('background');
+  device.setAppState('active');
+  await flushUpdates();
+}
