@@ -9,7 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { isWebUrl } from '../utils/isWebUrl';
@@ -72,6 +72,7 @@ function NativeBrowserView({
   onError,
 }: BrowserViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
+  const loadedLocation = useRef<BrowserLocation>(undefined);
   // Android cannot reuse a WebView whose render process has ended.
   const [isProcessGone, setIsProcessGone] = useState(false);
 
@@ -85,6 +86,24 @@ function NativeBrowserView({
     const subscription = Keyboard.addListener('keyboardDidShow', onInteraction);
     return () => subscription.remove();
   }, [onInteraction]);
+
+  function reportLoadError(event: { preventDefault: () => void }): void {
+    // Suppresses the library's own error view.
+    event.preventDefault();
+    // iOS keeps the previous page after a failed navigation, and a reload would clear its form.
+    if (Platform.OS === 'ios' && loadedLocation.current) {
+      onLocationChange(loadedLocation.current);
+      onProgress(1);
+      showToast('That didn’t go through. Check your connection and try again.');
+    } else {
+      onError();
+    }
+  }
+
+  function reportBlankPage(): void {
+    loadedLocation.current = undefined;
+    onError();
+  }
 
   function discardWebView(): void {
     setIsProcessGone(true);
@@ -110,12 +129,11 @@ function NativeBrowserView({
             if (isWebUrl(url)) onLocationChange({ url, canGoBack });
           }}
           onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
-          onError={(event) => {
-            // Suppresses the library's own error view.
-            event.preventDefault();
-            onError();
+          onLoad={({ nativeEvent: { url, canGoBack } }) => {
+            loadedLocation.current = { url, canGoBack };
           }}
-          onContentProcessDidTerminate={onError}
+          onError={reportLoadError}
+          onContentProcessDidTerminate={reportBlankPage}
           onRenderProcessGone={discardWebView}
         />
       )}

@@ -34,7 +34,7 @@ function SiteErrorState({ onRetry, onOpenInBrowser }: PageErrorStateProps): Reac
       secondaryIcon="alert"
       tone="danger"
       title={ERROR_TITLE}
-      message="The employer’s site may be down, or may only work in your browser."
+      message="Give it another try. Some employers’ sites only work in your browser."
       action={{ label: 'Retry', onPress: onRetry }}
     >
       <TextLink label="Try it in your browser" icon="open-outline" onPress={() => onOpenInBrowser()} />

@@ -45,7 +45,14 @@ export function CoverScrollView({ job, children }: PropsWithChildren<{ job: JobS
         style={[styles.backButton, { top: insets.top + spacing.xs }]}
         onPress={() => navigation.goBack()}
       />
-      <Animated.View aria-hidden style={[styles.bar, { paddingTop: insets.top }, barFadeStyle]}>
+      <Animated.View
+        aria-hidden
+        style={[
+          styles.bar,
+          { paddingTop: insets.top, pointerEvents: isCoverVisible ? 'none' : 'auto' },
+          barFadeStyle,
+        ]}
+      >
         <View style={styles.barContent}>
           {!isCoverVisible && (
             <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/dateFormatting';
 import { JOB_KIND_LABELS } from '../../utils/jobFormatting';
 import { DeadlineBadge } from '../jobs/DeadlineBadge';
-import { Badge, BadgeRow, CompanyLogo, IconButton, Text, TextLink } from '../ui';
+import { BadgeRow, CompanyLogo, IconButton, Text, TextLink } from '../ui';
 import { JobMenu } from './JobMenu';
 
 const LOGO_SIZE = 64;
@@ -47,8 +47,10 @@ export function JobHeader({ job, onOpenCompany }: JobHeaderProps): ReactElement 
         {job.title}
       </Text>
       <TextLink role="link" label={job.company} style={styles.companyLink} onPress={() => onOpenCompany()} />
-      <BadgeRow>
-        <Badge label={`${JOB_KIND_LABELS[job.kind]} · Posted ${formatRelativeDate(job.postedAt, now)}`} />
+      <BadgeRow style={styles.dates}>
+        <Text color="textSecondary" style={styles.postedText}>
+          {JOB_KIND_LABELS[job.kind]} · Posted {formatRelativeDate(job.postedAt, now)}
+        </Text>
         <DeadlineBadge job={job} />
       </BadgeRow>
     </View>
@@ -59,4 +61,6 @@ const styles = StyleSheet.create({
   logoRow: { flexDirection: 'row', marginRight: -spacing.sm, paddingVertical: spacing.xs },
   logo: { marginTop: -LOGO_SIZE / 2, marginRight: 'auto' },
   companyLink: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: spacing.sm },
+  dates: { alignItems: 'center', marginTop: -spacing.sm, pointerEvents: 'none' },
+  postedText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -40,7 +40,7 @@ export function JobPage({ job, query }: JobPageProps): ReactElement {
       <CoverScrollView job={job}>
         <JobHeader job={job} onOpenCompany={openCompany} />
         <QueryNotice query={query} contentName="this job" />
-        {isClosed && <Banner tone="neutral" message="This job is no longer taking applications." />}
+        {isClosed && <Banner tone="warning" message="This job is no longer taking applications." />}
         <HiddenCompanyBanner job={job} />
         {application && (
           <Card style={styles.application}>

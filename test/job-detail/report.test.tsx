@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { device } from '../support';
+import { renderJobDetail } from '../support/jobDetail';
+import { pressButton } from '../support/jobSearch';
+
+async function openReportForm() {
+  const app = await renderJobDetail();
+  await pressButton('More options');
+  await pressButton('Report this job');
+  return app;
+}
+
+test('a report needs a reason', async () => {
+  await openReportForm();
+
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+});
+
+test.each([
+  ['It’s closed', 'closed'],
+  ['It looks like a scam', 'scam'],
+  ['It isn’t entry level', 'not_entry_level'],
+])('"%s" is sent as %s', async (name, reason) => {
+  const { api } = await openReportForm();
+
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await pressButton('Send report');
+
+  expect(api.getRequests('PUT /jobs/{id}/report')).toMatchObject([{ body: { reason } }]);
+});
+
+test('a failed report shows its error and keeps the reason', async () => {
+  await openReportForm();
+  fireEvent.press(screen.getByRole('radio', { name: 'It’s closed' }));
+  device.setOnline(false);
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Check your connection and try again.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'It’s closed' })).toBeChecked();
+});
