@@ -157,7 +157,7 @@ test('player without a video', async ({ page, user }) => {
   await getButton(page, 'Play your video CV').tap();
   await captureWithText(page, 'player-loading', 'Delete');
   // The unanswered request times out.
-  await captureWithText(page, 'player-error', 'We couldn’t load your video CV');
+  await captureWithText(page, 'player-error', 'We couldn’t load your video');
 
   const { videoCvId } = await user.sendRequest<{ videoCvId: string }>('GET', '/me/profile');
   await user.sendRequest('DELETE', `/video-cv/${videoCvId}`);

@@ -47,7 +47,7 @@ export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'Vide
         <ContentScrollView contentContainerStyle={styles.content}>
           <QueryView
             query={videoQuery}
-            contentName="your video CV"
+            contentName="your video"
             hasNotice={false}
             skeleton={
               <SkeletonGroup style={styles.skeleton}>
@@ -57,6 +57,7 @@ export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'Vide
             notFoundState={
               <EmptyState
                 icon="videocam-off"
+                secondaryIcon="help"
                 tone="video"
                 title="This video is no longer here"
                 message="It was deleted or replaced on another device."

@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { discardRecording } from '../../store/video-cv/recordingThunks';
 import { uploadCancelled, uploadRequested, type VideoUpload } from '../../store/video-cv/uploadSlice';
-import { Button, Spinner } from '../ui';
+import { Button, Icon, Spinner } from '../ui';
 import { getUploadMessage, isRecordingUnusable, UPLOAD_BADGES } from './describeUpload';
 import { UploadProgress } from './UploadProgress';
 import { ThumbnailFrame, VideoThumbnail } from './VideoThumbnail';
@@ -21,6 +21,7 @@ export function UploadTileRow({ title, upload, onOpenRecorder }: UploadTileRowPr
   const { recordingStorage } = useServices();
   const { status } = upload.state;
   const { fileName } = upload.recording;
+  const isUnusable = isRecordingUnusable(upload);
 
   function replaceRecording(): void {
     dispatch(discardRecording());
@@ -29,7 +30,7 @@ export function UploadTileRow({ title, upload, onOpenRecorder }: UploadTileRowPr
 
   function renderAction(): ReactElement | null {
     const buttonProps = { size: 'small', variant: 'secondary' } as const;
-    if (isRecordingUnusable(upload)) {
+    if (isUnusable) {
       return <Button {...buttonProps} label="Record again" icon="videocam" onPress={replaceRecording} />;
     }
     switch (status) {
@@ -54,12 +55,15 @@ export function UploadTileRow({ title, upload, onOpenRecorder }: UploadTileRowPr
     }
   }
 
-  const thumbnail =
-    status === 'processing' ? (
-      <ThumbnailFrame>
-        <Spinner color="onMedia" />
-      </ThumbnailFrame>
-    ) : (
+  function renderThumbnail(): ReactElement {
+    if (isUnusable || status === 'processing') {
+      return (
+        <ThumbnailFrame>
+          {isUnusable ? <Icon name="videocam-off" size={32} color="onMedia" /> : <Spinner color="onMedia" />}
+        </ThumbnailFrame>
+      );
+    }
+    return (
       <VideoThumbnail
         key={fileName}
         label="Preview your recording"
@@ -67,10 +71,11 @@ export function UploadTileRow({ title, upload, onOpenRecorder }: UploadTileRowPr
         onPress={onOpenRecorder}
       />
     );
+  }
 
   return (
     <VideoTileRow
-      thumbnail={thumbnail}
+      thumbnail={renderThumbnail()}
       title={title}
       badge={UPLOAD_BADGES[status]}
       message={getUploadMessage(upload)}
