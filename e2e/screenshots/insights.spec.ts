@@ -154,7 +154,7 @@ test('Reader: loading and offline', async ({ page, user }) => {
   await row.waitFor();
   await goOffline(page);
   await row.tap();
-  await getHeading(page, "You're offline").waitFor();
+  await page.getByText('This post will load when you reconnect.').waitFor();
   await captureScreen(page, 'insights/reader-offline');
 });
 

@@ -52,7 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: spacing.sm,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.badge / 2,
-    backgroundColor: colors.mediaScrim,
+    backgroundColor: colors.mediaBackground,
   },
   text: { flex: 1, gap: spacing.xs },
 }));
