@@ -23,7 +23,7 @@ export function UnlocksScreen({ navigation }: RootScreenProps<'Unlocks'>): React
         />
       );
     }
-    if (query.data?.length === 0) return undefined;
+    if (!query.data?.length) return undefined;
     return (
       <Text variant="caption" color="textSecondary">
         {'These companies unlocked your profile.\nOpen one to see its jobs.'}
