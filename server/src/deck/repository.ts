@@ -21,13 +21,14 @@ export interface Card extends PositionedCard {
 }
 
 export async function listCards(database: Queryable, { userId, date }: DeckKey): Promise<Card[]> {
-  const { rows } = await database.query<Card>(
-    `SELECT id, item_type AS "itemType", item_id AS "itemId", position, state, reason
+  const { rows } = await database.query<Card>({
+    name: 'list-cards',
+    text: `SELECT id, item_type AS "itemType", item_id AS "itemId", position, state, reason
      FROM deck_cards
      WHERE user_id = $1 AND date = $2 AND position IS NOT NULL
      ORDER BY position`,
-    [userId, date],
-  );
+    values: [userId, date],
+  });
   return rows;
 }
 

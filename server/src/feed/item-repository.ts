@@ -46,8 +46,9 @@ export async function filterAvailableItems<Item extends ItemKey>(
   items: Item[],
 ): Promise<(Item & ItemAttributes)[]> {
   if (items.length === 0) return [];
-  const { rows } = await database.query<ItemAttributes>(
-    `WITH available_items AS (
+  const { rows } = await database.query<ItemAttributes>({
+    name: 'filter-available-items',
+    text: `WITH available_items AS (
        SELECT item_type, id, topics, location_keys, company_id,
          EXISTS (SELECT FROM favourites WHERE user_id = $3 AND job_id = jobs.id) AS is_saved
        FROM ${REQUESTED_ITEMS_SQL} JOIN jobs USING (id)
@@ -67,8 +68,8 @@ export async function filterAvailableItems<Item extends ItemKey>(
      FROM available_items AS items
      LEFT JOIN seen_items AS seen ON (seen.user_id, seen.item_type, seen.item_id) = ($3, items.item_type, items.id)
      WHERE seen.dismissed_at IS NULL OR seen.dismissed_at <= $5`,
-    [...getKeyColumns(items), profile.userId, now, new Date(now.getTime() - DISMISSAL_DURATION_MS)],
-  );
+    values: [...getKeyColumns(items), profile.userId, now, new Date(now.getTime() - DISMISSAL_DURATION_MS)],
+  });
   return joinByItemKey(items, rows);
 }
 
@@ -78,12 +79,13 @@ export async function attachContent<Item extends ItemKey>(
   items: Item[],
   now: Date,
 ): Promise<(Item & Schemas['ContentItem'])[]> {
-  const { rows } = await database.query<Schemas['ContentItem']>(
-    `SELECT ${INSIGHT_ITEM_COLUMNS_SQL} FROM ${REQUESTED_ITEMS_SQL} JOIN insights USING (item_type, id)
+  const { rows } = await database.query<Schemas['ContentItem']>({
+    name: 'attach-content',
+    text: `SELECT ${INSIGHT_ITEM_COLUMNS_SQL} FROM ${REQUESTED_ITEMS_SQL} JOIN insights USING (item_type, id)
      UNION ALL
      SELECT item_type, id, ${buildJobSummarySql('$3')} FROM ${REQUESTED_ITEMS_SQL} JOIN jobs USING (id)
      WHERE item_type = 'job'`,
-    [...getKeyColumns(items), now],
-  );
+    values: [...getKeyColumns(items), now],
+  });
   return joinByItemKey(items, rows);
 }

@@ -61,11 +61,13 @@ export async function listNewestEntries(
   database: Queryable,
   { scopes, topicSetIds, startMs, end, now, limit }: EntryQuery,
 ): Promise<DatedItem[]> {
-  const { rows } = await database.query<DatedItem>(
-    `WITH newest_groups AS (
+  const { rows } = await database.query<DatedItem>({
+    name: 'list-newest-entries',
+    text: `WITH newest_groups AS (
        SELECT scope, topic_set_id
        FROM ranking_groups AS groups, LATERAL (${GROUP_ENTRIES_SQL} LIMIT 1) AS first_entry
-       WHERE scope = ANY($1) AND topic_set_id = ANY($2)
+       -- IS TRUE keeps this a hashed filter; an index condition would probe every pair of scope and topic set.
+       WHERE scope = ANY($1) AND (topic_set_id IN (SELECT unnest($2::int[]))) IS TRUE
        ${NEWEST_FIRST_SQL}
        LIMIT $8
      )
@@ -74,7 +76,7 @@ export async function listNewestEntries(
      FROM newest_groups AS groups, LATERAL (${GROUP_ENTRIES_SQL} LIMIT $8) AS entries
      ${NEWEST_FIRST_SQL}
      LIMIT $8`,
-    [
+    values: [
       scopes,
       topicSetIds,
       formatTimestamp(startMs),
@@ -84,6 +86,6 @@ export async function listNewestEntries(
       now,
       limit,
     ],
-  );
+  });
   return rows;
 }

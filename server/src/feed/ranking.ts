@@ -42,6 +42,7 @@ function createTimeBound(publishedAtMs: number): EntryBound {
 function getEndBound(tier: Tier, after: RankedItem | undefined): EntryBound {
   if (!after) return createTimeBound(Infinity);
 
+  // The entries in this range tie with `after`. Among them, insights precede jobs, then newer precede older.
   const { startMs, endMs } = getTimeRange(tier, after.score);
   const isAfterJob = after.itemType === 'job';
   if (tier.hasJobs !== isAfterJob) return createTimeBound(isAfterJob ? startMs : endMs);
@@ -58,9 +59,11 @@ export async function listCandidates(
 ): Promise<Candidate[]> {
   let candidates: Candidate[] = [];
   for (const tier of listTiers(query)) {
+    // Once `limit` candidates exist, a tier is read only where it can reach the last one's score.
     const minScore = candidates.at(limit - 1)?.score ?? 0;
     const startMs = Math.max(getTimeRange(tier, minScore).startMs, query.minPublishedAtMs ?? -Infinity);
     const end = getEndBound(tier, query.after);
+    // A bound without an item excludes every entry of its own time.
     const isRangeEmpty = end.itemId === '' ? startMs >= end.publishedAtMs : startMs > end.publishedAtMs;
     if (isRangeEmpty) continue;
 

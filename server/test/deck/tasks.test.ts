@@ -83,6 +83,7 @@ describe('schedule_deck_builds', () => {
   it("builds other users' decks when one build fails", async () => {
     const users = [await createActiveUser(), await createActiveUser()];
     const [firstUserId] = users.map((user) => user.id).sort();
+    // The API rejects a profile without topics, and a build fails on one.
     await database.query(`UPDATE profiles SET topics = '{}' WHERE user_id = $1`, [firstUserId]);
     clock.advance(DAY_MS);
 
