@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { resolveLocationQuery } from '../../locations/location-query.ts';
 import { findProfile } from '../../profiles/repository.ts';
 import { getFilterLexeme, type FilterName } from './lexemes.ts';
-import type { Viewer } from './repository.ts';
+import type { Conditions, MatchCriteria, Viewer } from './repository.ts';
 import { matchAny, matchLexeme, type TsQuery } from './tsquery.ts';
 
 export type SearchDependencies = Pick<Dependencies, 'clock' | 'gazetteer'> & { database: Queryable };
@@ -13,7 +13,9 @@ export type SearchDependencies = Pick<Dependencies, 'clock' | 'gazetteer'> & { d
 /** Everything that restricts a search, apart from its text. */
 export interface Filters {
   viewer: Viewer;
-  queries: TsQuery[];
+  /** Company and location, which usually match few jobs. */
+  selectiveQueries: TsQuery[];
+  otherQueries: TsQuery[];
   postedSince: Date | undefined;
 }
 
@@ -37,18 +39,31 @@ export async function resolveFilters(
   userId: string,
   { companyId, location, topic, workMode, visaSponsorship, kind, postedWithin = 'any' }: Schemas['JobSearch'],
 ): Promise<Filters> {
-  // The index tests conditions in order, so the most selective filters come first.
-  const queries: TsQuery[] = [];
-  if (companyId) queries.push(matchFilter('company', [companyId]));
+  const selectiveQueries: TsQuery[] = [];
+  if (companyId) selectiveQueries.push(matchFilter('company', [companyId]));
   if (location?.trim())
-    queries.push(matchFilter('location', await resolveLocationKeys(dependencies, userId, location)));
-  if (topic) queries.push(matchFilter('topic', [topic]));
-  if (workMode) queries.push(matchFilter('workMode', [workMode]));
-  if (visaSponsorship !== undefined) queries.push(matchFilter('visaSponsorship', [visaSponsorship]));
-  if (kind) queries.push(matchFilter('kind', [kind]));
+    selectiveQueries.push(matchFilter('location', await resolveLocationKeys(dependencies, userId, location)));
+
+  const otherQueries: TsQuery[] = [];
+  if (topic) otherQueries.push(matchFilter('topic', [topic]));
+  if (workMode) otherQueries.push(matchFilter('workMode', [workMode]));
+  if (visaSponsorship !== undefined) otherQueries.push(matchFilter('visaSponsorship', [visaSponsorship]));
+  if (kind) otherQueries.push(matchFilter('kind', [kind]));
 
   const now = dependencies.clock.getNow();
   const postedSince =
     postedWithin === 'any' ? undefined : new Date(now.getTime() - Number(postedWithin) * DAY_MS);
-  return { viewer: { userId, now }, queries, postedSince };
+  return { viewer: { userId, now }, selectiveQueries, otherQueries, postedSince };
+}
+
+/** The index tests conditions in order, so the selective filters precede the words and the others follow. */
+export function buildCriteria(
+  { viewer, selectiveQueries, otherQueries, postedSince }: Filters,
+  { indexed, unindexed }: Conditions,
+): MatchCriteria {
+  return {
+    viewer,
+    postedSince,
+    conditions: { indexed: [...selectiveQueries, ...indexed, ...otherQueries], unindexed },
+  };
 }

@@ -4,7 +4,7 @@ import type { Queryable } from '../../database/pool.ts';
 import { timestampSchema } from '../../http/date-schemas.ts';
 import { buildPage, decodeCursor, PAGE_SIZE } from '../../http/pagination.ts';
 import { splitWords } from '../../text/split-words.ts';
-import { resolveFilters, type Filters, type SearchDependencies } from './filters.ts';
+import { buildCriteria, resolveFilters, type Filters, type SearchDependencies } from './filters.ts';
 import { TEXT_SCOPES, type TextScope } from './lexemes.ts';
 import { countArrivedMatches, findNewestMatches, type ArrivalRange } from './repository.ts';
 import { correctQuery } from './spelling.ts';
@@ -41,18 +41,11 @@ async function findRankedMatches(
     const { indexed, unindexed } = await buildTextConditions(database, text, scope);
     const isOnEarlierPages = scope === 'headline' && cursor?.scope === 'fullText';
     if (!isOnEarlierPages) {
-      const conditions = {
-        indexed: [...indexed, ...filters.queries],
-        unindexed: [...unindexed, ...exclusions],
-      };
-      const jobs = await findNewestMatches(
-        database,
-        { ...filters, conditions },
-        {
-          after: cursor?.scope === scope ? cursor.after : undefined,
-          limit: limit - matches.length,
-        },
-      );
+      const criteria = buildCriteria(filters, { indexed, unindexed: [...unindexed, ...exclusions] });
+      const jobs = await findNewestMatches(database, criteria, {
+        after: cursor?.scope === scope ? cursor.after : undefined,
+        limit: limit - matches.length,
+      });
       const { isLastWordPrefix } = text;
       for (const job of jobs)
         matches.push({ job, cursor: { scope, isLastWordPrefix, after: [job.postedAt, job.id] } });
@@ -63,7 +56,17 @@ async function findRankedMatches(
   return matches;
 }
 
-/** A short last word is a prefix only when it has no matches as a whole word. The cursor keeps that choice. */
+function hasOnlyPunctuation(query: string): boolean {
+  return query.trim() !== '' && splitWords(query).length === 0;
+}
+
+/** Returns undefined for a short last word, which is a prefix only when it has no matches as a whole word. */
+function decidePrefix(words: string[]): boolean | undefined {
+  const lastWord = words.at(-1);
+  if (!lastWord || !canMatchAsPrefix(lastWord)) return false;
+  return lastWord.length >= MIN_PREFIX_LENGTH ? true : undefined;
+}
+
 async function findMatches(
   database: Queryable,
   filters: Filters,
@@ -71,15 +74,13 @@ async function findMatches(
   limit: number,
   cursor?: Cursor,
 ): Promise<Match[]> {
+  if (hasOnlyPunctuation(query)) return [];
   const words = splitWords(query);
-  if (words.length === 0 && query.trim() !== '') return [];
   const search = (isLastWordPrefix: boolean): Promise<Match[]> =>
     findRankedMatches(database, filters, { words, isLastWordPrefix }, limit, cursor);
 
-  const lastWord = words.at(-1);
-  if (!lastWord || !canMatchAsPrefix(lastWord)) return search(false);
-  if (lastWord.length >= MIN_PREFIX_LENGTH) return search(true);
-  if (cursor) return search(cursor.isLastWordPrefix);
+  const isLastWordPrefix = decidePrefix(words) ?? cursor?.isLastWordPrefix;
+  if (isLastWordPrefix !== undefined) return search(isLastWordPrefix);
   const wholeWordMatches = await search(false);
   return wholeWordMatches.length > 0 ? wholeWordMatches : search(true);
 }
@@ -117,12 +118,12 @@ export async function countArrivedJobs(
 ): Promise<number> {
   const { database } = dependencies;
   const filters = await resolveFilters(dependencies, userId, search);
-  // The search's first result shows whether it reads the last word as a prefix.
-  const firstMatch = (await findMatches(database, filters, q, 1)).at(0);
-  if (!firstMatch) return 0;
+  const words = splitWords(q);
+  // Where the words do not decide it, the search's first result shows whether the last one is a prefix.
+  const isLastWordPrefix =
+    decidePrefix(words) ?? (await findMatches(database, filters, q, 1)).at(0)?.cursor.isLastWordPrefix;
+  if (isLastWordPrefix === undefined || hasOnlyPunctuation(q)) return 0;
 
-  const text = { words: splitWords(q), isLastWordPrefix: firstMatch.cursor.isLastWordPrefix };
-  const { indexed, unindexed } = await buildTextConditions(database, text, 'fullText');
-  const conditions = { indexed: [...indexed, ...filters.queries], unindexed };
-  return countArrivedMatches(database, { ...filters, conditions }, arrivalRange);
+  const conditions = await buildTextConditions(database, { words, isLastWordPrefix }, 'fullText');
+  return countArrivedMatches(database, buildCriteria(filters, conditions), arrivalRange);
 }

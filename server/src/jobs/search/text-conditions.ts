@@ -5,7 +5,7 @@ import { getFilterLexeme, getTermLexeme, type TextScope } from './lexemes.ts';
 import type { Conditions } from './repository.ts';
 import { getTerm, listSynonyms } from './terms.ts';
 import { matchAll, matchAny, matchLexeme, matchPrefix, type TsQuery } from './tsquery.ts';
-import { listCompletions } from './vocabulary-repository.ts';
+import { findFrequencies, listCompletions } from './vocabulary-repository.ts';
 
 /**
  * The index finds a list of whole words much faster than a prefix, so a prefix is replaced by its
@@ -54,6 +54,24 @@ function isTopicMatch(nameWords: string[], alternatives: string[][], prefix: str
   );
 }
 
+interface WordCondition {
+  query: TsQuery;
+  /** The typed word and its completions. */
+  words: string[];
+}
+
+/** The index tests conditions in order, and skips furthest when the rarest comes first. */
+async function sortRarestFirst(database: Queryable, conditions: WordCondition[]): Promise<WordCondition[]> {
+  if (conditions.length < 2) return conditions;
+  const frequencies = await findFrequencies(
+    database,
+    conditions.flatMap(({ words }) => words),
+  );
+  const getFrequency = ({ words }: WordCondition): number =>
+    Math.max(...words.map((word) => frequencies.get(word) ?? 0));
+  return conditions.toSorted((left, right) => getFrequency(left) - getFrequency(right));
+}
+
 /** Returns one condition for each word. */
 export async function buildTextConditions(
   database: Queryable,
@@ -61,7 +79,8 @@ export async function buildTextConditions(
   scope: TextScope,
 ): Promise<Conditions> {
   const topics = scope === 'fullText' ? await listTopics(database) : [];
-  const conditions: Conditions = { indexed: [], unindexed: [] };
+  const indexed: WordCondition[] = [];
+  const unindexed: TsQuery[] = [];
 
   for (const [index, word] of words.entries()) {
     const prefix = isLastWordPrefix && index === words.length - 1 ? word : undefined;
@@ -76,8 +95,9 @@ export async function buildTextConditions(
         .filter((topic) => isTopicMatch(splitWords(topic.name), alternatives, prefix))
         .map((topic) => matchLexeme(getFilterLexeme('topic', topic.id))),
     ];
-    if (completions.length <= MAX_COMPLETION_COUNT) conditions.indexed.push(matchAny(queries));
-    else conditions.unindexed.push(matchAny([...queries, matchPrefix(getTermLexeme(scope, word))]));
+    if (completions.length <= MAX_COMPLETION_COUNT)
+      indexed.push({ query: matchAny(queries), words: [word, ...completions] });
+    else unindexed.push(matchAny([...queries, matchPrefix(getTermLexeme(scope, word))]));
   }
-  return conditions;
+  return { indexed: (await sortRarestFirst(database, indexed)).map(({ query }) => query), unindexed };
 }

@@ -37,6 +37,15 @@ export async function listCompletions(
   return rows.map((row) => row.word);
 }
 
+export async function findFrequencies(database: Queryable, words: string[]): Promise<Map<string, number>> {
+  const { rows } = await database.query<{ word: string; frequency: number }>({
+    name: 'find-job-search-frequencies',
+    text: 'SELECT word, frequency::float8 FROM job_search_words WHERE word = ANY($1)',
+    values: [words],
+  });
+  return new Map(rows.map((row) => [row.word, row.frequency]));
+}
+
 /** Swapping two adjacent letters is one typing error, but a Levenshtein distance of two. */
 function listTranspositions(word: string): string[] {
   const letters = [...word];
