@@ -2,7 +2,12 @@ import type { Schemas } from '../api/types.ts';
 import { DAY_MS } from '../clock.ts';
 import type { Queryable } from '../database/pool.ts';
 import { INSIGHT_ITEM_COLUMNS_SQL, IS_INSIGHT_PUBLISHED_SQL } from '../insights/insight-sql.ts';
-import { buildJobSummarySql, buildListedCondition, buildNotHiddenCondition } from '../jobs/job-sql.ts';
+import {
+  buildJobSummarySql,
+  buildListedCondition,
+  buildNotHiddenCondition,
+  buildOpenCondition,
+} from '../jobs/job-sql.ts';
 import { formatItemKey, type ItemKey } from './item-key.ts';
 import type { Viewer } from './viewer.ts';
 
@@ -19,6 +24,18 @@ export interface ItemAttributes extends ItemKey {
 }
 
 const REQUESTED_ITEMS_SQL = 'unnest($1::text[], $2::text[]) AS requested (item_type, id)';
+
+/** The user has the job, or an open duplicate of it, in `tableName`. A repost of a closed job is a new vacancy. */
+export function buildUserJobCondition(
+  tableName: 'favourites' | 'applications',
+  userIdSql: string,
+  nowSql: string,
+): string {
+  return `jobs.duplicate_key IN (
+    SELECT duplicate_key FROM ${tableName} JOIN jobs ON jobs.id = job_id
+    WHERE user_id = ${userIdSql} AND ${buildOpenCondition(nowSql)}
+  )`;
+}
 
 function getKeyColumns(keys: ItemKey[]): [string[], string[]] {
   return [keys.map((key) => key.itemType), keys.map((key) => key.itemId)];
@@ -38,7 +55,7 @@ function joinByItemKey<Item extends ItemKey, Row extends ItemKey>(
 
 /**
  * Keeps the items that the viewer's feed and unswiped cards may show: listed jobs and published insights, except
- * recent dismissals and their duplicates, jobs with an application, and jobs of hidden companies.
+ * recent dismissals, jobs with an application, duplicates of both, and jobs of hidden companies.
  */
 export async function filterAvailableItems<Item extends ItemKey>(
   database: Queryable,
@@ -50,10 +67,10 @@ export async function filterAvailableItems<Item extends ItemKey>(
     name: 'filter-available-items',
     text: `WITH available_items AS (
        SELECT item_type, id, topics, location_keys, company_id,
-         EXISTS (SELECT FROM favourites WHERE user_id = $3 AND job_id = jobs.id) AS is_saved
+         ${buildUserJobCondition('favourites', '$3', '$4')} AS is_saved
        FROM ${REQUESTED_ITEMS_SQL} JOIN jobs USING (id)
        WHERE item_type = 'job' AND ${buildListedCondition('$4')} AND ${buildNotHiddenCondition('$3')}
-         AND NOT EXISTS (SELECT FROM applications WHERE user_id = $3 AND job_id = jobs.id)
+         AND NOT ${buildUserJobCondition('applications', '$3', '$4')}
          AND duplicate_key NOT IN (
            SELECT duplicate_key FROM seen_items WHERE user_id = $3 AND item_type = 'job' AND dismissed_at > $5
          )

@@ -24,7 +24,7 @@ interface EntryQuery {
   limit: number;
 }
 
-/** The scopes under which `get_job_scopes` indexes the jobs of `kind` that have one of `locationKeys`. */
+/** The scopes under which `build_ranked_job` indexes the jobs of `kind` that have one of `locationKeys`. */
 export function getLocationScopes(kind: Schemas['JobKind'], locationKeys: string[]): string[] {
   return locationKeys.map((locationKey) => `${kind}:${locationKey}`);
 }

@@ -11,7 +11,7 @@ import {
   setCardStates,
 } from '../support/deck.ts';
 import { withdrawBlogPost } from '../support/insights.ts';
-import { publishJob } from '../support/jobs.ts';
+import { publishJob, publishJobs } from '../support/jobs.ts';
 import { app, clock } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 
@@ -70,6 +70,27 @@ describe.each([
     await removeItem(user);
 
     expect((await getCard(user, itemId)).state).toBe('saved');
+  });
+});
+
+describe.each([
+  ['saved', '/favourites/original', {}],
+  ['applied to', '/applications/original', { stage: 'applied' }],
+])('a repost of a job that the user has %s', (_description, path, body) => {
+  it.each([
+    ['stays out of the deck while the job is open', 'open', []],
+    ['enters the deck once the job has closed', 'closed', ['repost']],
+  ] as const)('%s', async (_expectation, status, expectedIds) => {
+    const user = await createUser();
+    const job = await publishJob({ id: 'original' });
+    await request(app).put(path).set(user.authHeaders).send(body);
+
+    await publishJobs([
+      { ...job, status },
+      { ...job, id: 'repost', postedAt: clock.getNow().toISOString() },
+    ]);
+
+    expect(await listDeckItemIds(user)).toEqual(expectedIds);
   });
 });
 

@@ -23,14 +23,22 @@ async function listAvailableRows(userId: string) {
   const hiddenCompanies = await listRows('hidden_companies', userId);
 
   const allJobs = await listRows('jobs');
-  const jobs = allJobs
-    .filter((job) => !job.is_withdrawn && (!job.closes_at || getAgeMs(job.closes_at) < 0))
+  const openJobs = allJobs.filter(
+    (job) => !job.is_withdrawn && (!job.closes_at || getAgeMs(job.closes_at) < 0),
+  );
+  const jobs = openJobs
+    .map((job) => ({
+      ...job,
+      duplicateIds: openJobs
+        .filter((other) => other.duplicate_key === job.duplicate_key)
+        .map((other) => other.id),
+    }))
     .filter((job) => job.listed_from === '-infinity' || getAgeMs(job.listed_from) >= 0)
     .filter(
       (job) =>
         !allJobs.some((other) => other.duplicate_key === job.duplicate_key && isDismissed('job', other.id)),
     )
-    .filter((job) => !applications.some((row) => row.job_id === job.id))
+    .filter((job) => !applications.some((row) => job.duplicateIds.includes(row.job_id)))
     .filter((job) => !hiddenCompanies.some((row) => row.company_id === job.company_id))
     .map((job) => ({ ...job, item_type: 'job', published_at: job.posted_at }));
   const insights = (await listRows('insights')).filter(
@@ -82,6 +90,7 @@ export async function buildReferenceDeck(profile: Schemas['Profile']): Promise<s
 
   const items = (await buildReferenceFeed(profile))
     .filter((item) => !savedKeys.includes(item.key))
+    .filter((item) => !item.duplicateIds?.some((id: string) => savedKeys.includes(`job:${id}`)))
     .filter(
       (item) =>
         !item.isJob ||
