@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import type { ApiResponse } from '../api/types.ts';
+import { getIpAddress } from '../http/ip-address.ts';
 import { readUserData } from './export-repository.ts';
 import { deleteAccount, getAccount, resendConfirmationEmail, type AccountDependencies } from './service.ts';
 
@@ -16,13 +17,10 @@ export function createAccountsRouter(dependencies: AccountDependencies): Router 
     response.status(204).end();
   });
 
-  router.post(
-    '/me/confirmation-email',
-    async (_request, response: ApiResponse<'resendConfirmationEmail'>) => {
-      await resendConfirmationEmail(dependencies, response.locals.userId);
-      response.status(204).end();
-    },
-  );
+  router.post('/me/confirmation-email', async (request, response: ApiResponse<'resendConfirmationEmail'>) => {
+    await resendConfirmationEmail(dependencies, response.locals.userId, getIpAddress(request));
+    response.status(204).end();
+  });
 
   router.get('/me/export', async (_request, response: ApiResponse<'exportAccount'>) => {
     const userData = await readUserData(database, response.locals.userId);

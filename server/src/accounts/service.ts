@@ -79,8 +79,10 @@ export async function authenticateUser(
 export async function resendConfirmationEmail(
   { database }: AccountDependencies,
   userId: string,
+  ipAddress: string,
 ): Promise<void> {
   await consumeRateLimit(database, 'confirmationEmailPerAccount', userId);
+  await consumeRateLimit(database, 'confirmationEmailPerIp', ipAddress);
   await enqueueAccountEmail(database, userId, 'confirm_email');
 }
 

@@ -5,14 +5,8 @@ import {
   deleteAccount,
   type AccountDependencies,
 } from '../accounts/service.ts';
-import {
-  getIpAddress,
-  parseForm,
-  readText,
-  sendForm,
-  signInSchema,
-  WRONG_CREDENTIALS_ERRORS,
-} from './forms.ts';
+import { getIpAddress } from '../http/ip-address.ts';
+import { parseForm, readText, sendForm, signInSchema, WRONG_CREDENTIALS_ERRORS } from './forms.ts';
 import { APP_LINK, sendNotice } from './notices.ts';
 
 export function createAccountPagesRouter(dependencies: AccountDependencies): Router {

@@ -5,12 +5,13 @@ import { emailSchema, newPasswordSchema } from '../accounts/credential-schemas.t
 import { authenticateUser, registerUser } from '../accounts/service.ts';
 import { createOAuthServer, throwOriginalError, type OAuthDependencies } from '../auth/oauth-server.ts';
 import { BadRequestError } from '../http/errors.ts';
+import { getIpAddress } from '../http/ip-address.ts';
 import {
   buildAuthorizationUrls,
   parseAuthorizationRequest,
   type AuthorizationRequest,
 } from './authorization-request.ts';
-import { getIpAddress, parseForm, sendForm, signInSchema, WRONG_CREDENTIALS_ERRORS } from './forms.ts';
+import { parseForm, sendForm, signInSchema, WRONG_CREDENTIALS_ERRORS } from './forms.ts';
 
 const FORMS_BY_PROMPT = {
   login: {
@@ -55,7 +56,10 @@ export function createAuthorizationRouter(dependencies: OAuthDependencies): Rout
     const oauthRequest = new OAuth2Server.Request({ headers: {}, method: request.method, query });
     const oauthResponse = new OAuth2Server.Response();
     await oauthServer
-      .authorize(oauthRequest, oauthResponse, { authenticateHandler: { handle: () => user } })
+      .authorize(oauthRequest, oauthResponse, {
+        allowEmptyState: true,
+        authenticateHandler: { handle: () => user },
+      })
       .catch(throwOriginalError);
     response.redirect(oauthResponse.get('Location'));
   });

@@ -25,11 +25,6 @@ export function readText(parameter: unknown): string {
   return typeof parameter === 'string' ? parameter : '';
 }
 
-/** `request.ip` is undefined after the client disconnects. */
-export function getIpAddress(request: Request): string {
-  return request.ip ?? 'disconnected';
-}
-
 /** Fills in the submitted address again, but never the password. */
 export function sendForm(response: Response, templateName: string, data: object, errors?: FieldErrors): void {
   const email = readText(response.req.body?.email);

@@ -4,8 +4,9 @@ import { emailSchema, newPasswordSchema } from '../accounts/credential-schemas.t
 import { findEmailTokenOwner } from '../accounts/email-token-repository.ts';
 import { requestPasswordReset, resetPassword } from '../accounts/service.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { getIpAddress } from '../http/ip-address.ts';
 import { buildAuthorizationUrls, parseAuthorizationRequest } from './authorization-request.ts';
-import { getIpAddress, parseForm, readText, sendForm, type FieldErrors } from './forms.ts';
+import { parseForm, readText, sendForm, type FieldErrors } from './forms.ts';
 import { APP_LINK, sendNotice, type PageLink } from './notices.ts';
 
 const forgotPasswordSchema = z.object({ email: emailSchema });

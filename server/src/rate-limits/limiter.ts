@@ -13,7 +13,9 @@ export const RATE_LIMITS = {
   passwordResetPerAccount: { maxRequestCount: 5, windowMs: HOUR_MS },
   passwordResetPerIp: { maxRequestCount: 500, windowMs: HOUR_MS },
   confirmationEmailPerAccount: { maxRequestCount: 5, windowMs: HOUR_MS },
+  confirmationEmailPerIp: { maxRequestCount: 500, windowMs: HOUR_MS },
   uploadPerAccount: { maxRequestCount: 20, windowMs: HOUR_MS },
+  uploadPerIp: { maxRequestCount: 2000, windowMs: HOUR_MS },
 };
 
 type RateLimitName = keyof typeof RATE_LIMITS;

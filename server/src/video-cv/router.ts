@@ -3,6 +3,7 @@ import { Router } from 'express';
 import type { ApiRequest, ApiResponse, Schemas } from '../api/types.ts';
 import { HOUR_MS } from '../clock.ts';
 import { BadRequestError } from '../http/errors.ts';
+import { getIpAddress } from '../http/ip-address.ts';
 import { createPlaybackUrl, type PlaybackUrlDependencies } from './playback-url.ts';
 import type { VideoDependencies } from './processing-service.ts';
 import { listVideoCvs, type VideoCv } from './repository.ts';
@@ -55,7 +56,7 @@ export function createVideoCvRouter(dependencies: VideoDependencies & PlaybackUr
   router.post(
     '/video-cv',
     async (request: ApiRequest<'createVideoCv'>, response: ApiResponse<'createVideoCv'>) => {
-      const id = await startUpload(dependencies, response.locals.userId, request.body);
+      const id = await startUpload(dependencies, response.locals.userId, request.body, getIpAddress(request));
       response.status(201).json({ id, uploadUrl: `${publicUrl}/video-cv/${id}/chunk` });
     },
   );

@@ -3,6 +3,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/clock.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../src/rate-limits/limiter.ts';
 import { countRows, createAccount, findTablesContaining } from '../support/accounts.ts';
+import { requestAs } from '../support/client.ts';
 import {
   completePasswordReset,
   EMAIL,
@@ -99,6 +100,20 @@ it.each([
   await database.query('UPDATE rate_limits SET points = $1', [RATE_LIMITS[limitName].maxRequestCount]);
 
   expect((await submitForm('second@example.com')).status).toBe(429);
+});
+
+it.each([
+  ['confirmationEmailPerIp', '/me/confirmation-email', undefined],
+  ['uploadPerIp', '/video-cv', { sizeBytes: 100, durationSec: 10 }],
+] as const)('applies %s across signed-in users', async (limitName, path, body) => {
+  const postAsNewUser = async () =>
+    requestAs(await createAccount())
+      .post(path)
+      .send(body);
+  await postAsNewUser();
+  await database.query('UPDATE rate_limits SET points = $1', [RATE_LIMITS[limitName].maxRequestCount]);
+
+  expect((await postAsNewUser()).status).toBe(429);
 });
 
 it('allows five password resets an hour for an address', async () => {
