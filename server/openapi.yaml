@@ -45,7 +45,6 @@ paths:
           schema: { type: string, maxLength: 2048 }
         - name: state
           in: query
-          required: true
           schema: { type: string, maxLength: 500 }
         - name: code_challenge
           in: query
@@ -112,7 +111,7 @@ paths:
           application/x-www-form-urlencoded:
             schema:
               type: object
-              required: [grant_type, client_id, refresh_token]
+              required: [grant_type, refresh_token]
               properties:
                 grant_type: { type: string, enum: [refresh_token] }
                 client_id: { type: string, enum: [graddeck-mobile] }

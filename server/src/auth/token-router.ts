@@ -3,6 +3,7 @@ import express, { Router, type NextFunction, type Request, type Response } from 
 import { z } from 'zod';
 import { convertToHttpError } from '../http/error-handler.ts';
 import {
+  CLIENT_ID,
   createOAuthServer,
   GRANT_TYPES,
   throwOriginalError,
@@ -58,6 +59,9 @@ export function createTokenRouter(dependencies: OAuthDependencies): Router {
     if (!GRANT_TYPES.includes(body.grant_type ?? '')) {
       throw new OAuth2Server.UnsupportedGrantTypeError(`grant_type must be ${GRANT_TYPES.join(' or ')}`);
     }
+    // RFC 6749, section 6, lets a public client omit client_id from a refresh. The library requires it.
+    if (body.grant_type === 'refresh_token') body.client_id ||= CLIENT_ID;
+
     const { accessToken, refreshToken, user } = await oauthServer
       .token(new OAuth2Server.Request({ headers, method, query: {}, body }), new OAuth2Server.Response())
       .catch(throwOriginalError);

@@ -5,10 +5,14 @@ const authorizationRequestSchema = z.object({
   response_type: z.literal('code'),
   client_id: z.literal(CLIENT_ID),
   redirect_uri: z.string(),
-  state: z.string().regex(/^[ -~]{1,500}$/),
+  // OAuth makes `state` optional; PKCE already binds the code to the client that requested it.
+  state: z
+    .string()
+    .regex(/^[ -~]{0,500}$/)
+    .default(''),
   code_challenge: z.string().regex(/^[\w.~-]{43,128}$/),
   code_challenge_method: z.literal('S256'),
-  prompt: z.enum(['create', 'login']).default('login'),
+  prompt: z.enum(['create', 'login']).catch('login'),
 });
 
 export type AuthorizationRequest = z.infer<typeof authorizationRequestSchema>;

@@ -31,6 +31,18 @@ describe('/auth/authorize', () => {
     expect(new URL(response.headers.location).searchParams.get('state')).toBe('a&b="c" 100%');
   });
 
+  it('redirects with only a code when the request has no state', async () => {
+    await createAccount({ email: EMAIL });
+
+    const response = await submitSignIn({}, { state: undefined });
+
+    expect(response.headers.location).toMatch(/^com\.graddeck\.app:\/\/auth\/callback\?code=\w+$/);
+  });
+
+  it.each(['', 'select_account'])('shows Sign in for the prompt "%s"', async (prompt) => {
+    expect((await fetchAuthorizationPage({ prompt })).text).toContain('Welcome back');
+  });
+
   it.each([
     { redirect_uri: `${REDIRECT_URI}/` },
     { redirect_uri: `${REDIRECT_URI}?next=1` },
@@ -40,7 +52,6 @@ describe('/auth/authorize', () => {
     { response_type: 'token' },
     { code_challenge: undefined },
     { code_challenge_method: 'plain' },
-    { state: undefined },
   ])('shows an error instead of the form for %o', async (query) => {
     const response = await fetchAuthorizationPage(query);
 

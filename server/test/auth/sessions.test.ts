@@ -49,6 +49,17 @@ describe('POST /auth/refresh', () => {
     expect((await fetchAccount(body.access_token)).status).toBe(200);
   });
 
+  it('accepts a request without client_id', async () => {
+    const { refreshToken } = await createAccount();
+
+    const response = await postForm('/auth/refresh', {
+      grant_type: 'refresh_token',
+      refresh_token: refreshToken,
+    });
+
+    expect(response.status).toBe(200);
+  });
+
   it('keeps the session when a response is lost and the client retries the next day', async () => {
     const { refreshToken } = await createAccount();
     await rotateRefreshToken(refreshToken);
