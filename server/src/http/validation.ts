@@ -15,6 +15,15 @@ function normaliseQuery(request: Request, _response: Response, next: NextFunctio
   next();
 }
 
+/** Clients send an empty body with no Content-Type or with that of a form, which the validator answers with 415. */
+function normaliseEmptyBody({ headers }: Request, _response: Response, next: NextFunction): void {
+  const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+  if (!hasBody && headers['content-type'] !== 'application/octet-stream') {
+    headers['content-type'] = 'application/json';
+  }
+  next();
+}
+
 function rejectUnstorableText(request: Request, _response: Response, next: NextFunction): void {
   const { query, body } = request;
   const fieldPath = findUnstorableTextPath(
@@ -29,6 +38,7 @@ function rejectUnstorableText(request: Request, _response: Response, next: NextF
 export function createValidators(validateResponses: boolean): RequestHandler[] {
   return [
     normaliseQuery,
+    normaliseEmptyBody,
     ...createOpenApiValidator({
       apiSpec: fileURLToPath(new URL('../../openapi.yaml', import.meta.url)),
       validateResponses,
