@@ -1,7 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { NextFunction, Request, Response } from 'express';
+import pg from 'pg';
 import { isDatabaseUnavailable } from '../database/availability.ts';
-import { HttpError, TooManyRequestsError } from './errors.ts';
+import { HttpError, TooManyRequestsError, UnauthorizedError } from './errors.ts';
 
 const CODES_BY_STATUS: Record<number, string> = {
   404: 'not_found',
@@ -17,11 +18,19 @@ function isClientError(error: unknown): error is Error & { status: number; limit
   );
 }
 
+/** A write violates these foreign keys when a sign-out or an account deletion commits after `requireSession`. */
+function isDeletedSessionError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && /_(user|session)_id_fkey$/.test(error.constraint ?? '');
+}
+
 export function convertToHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (isClientError(error)) {
     const detail = error.limit ? `request/body must not exceed ${error.limit} bytes` : error.message;
     return new HttpError(error.status, CODES_BY_STATUS[error.status] ?? 'invalid_request', detail);
+  }
+  if (isDeletedSessionError(error)) {
+    return new UnauthorizedError('invalid_token', 'The session was revoked during the request');
   }
   if (isDatabaseUnavailable(error)) {
     return new HttpError(503, 'service_unavailable', 'The database is unavailable; retry the request');
