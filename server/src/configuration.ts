@@ -6,7 +6,11 @@ const MIN_SECRET_LENGTH = 16;
 const configurationSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PORT: z.coerce.number().int().min(1).max(65535),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
+  // The hosted pages link to absolute paths, so the server cannot be mounted below one.
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .regex(/^\w+:\/\/[^/?#]+\/?$/, 'must be an origin, without a path')
+    .transform((url) => url.replace(/\/$/, '')),
   BACK_OFFICE_API_KEY: z.string().min(MIN_SECRET_LENGTH),
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
   MEDIA_DIRECTORY: z
@@ -23,9 +27,9 @@ const configurationSchema = z.object({
 
 export type Configuration = z.infer<typeof configurationSchema>;
 
-export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
   const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = configurationSchema.safeParse(settings);
+  const result = schema.safeParse(settings);
   if (result.success) return result.data;
 
   // The message omits values, because several of them are secrets.
@@ -34,4 +38,12 @@ export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuratio
     return name in settings ? `${name} is invalid (${message})` : `${name} is missing`;
   });
   throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  return parseEnvironment(configurationSchema, environment);
+}
+
+export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(configurationSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { parseConfiguration } from '../../src/configuration.ts';
+import { parseConfiguration, parseDatabaseUrl } from '../../src/configuration.ts';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://graddeck:password@localhost/graddeck',
@@ -23,8 +23,15 @@ it.each(Object.keys(ENVIRONMENT))('names a missing %s', (name) => {
 it.each([
   ['PORT', '70000'],
   ['PUBLIC_URL', 'example.com'],
+  ['PUBLIC_URL', 'https://example.com/api'],
   ['SIGNING_SECRET', 'short'],
   ['TRUST_PROXY', 'true'],
 ])('names an invalid %s', (name, value) => {
   expect(() => parseConfiguration({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} is invalid`);
+});
+
+it('needs only DATABASE_URL for a migration', () => {
+  const { DATABASE_URL } = ENVIRONMENT;
+
+  expect(parseDatabaseUrl({ DATABASE_URL })).toBe(DATABASE_URL);
 });
