@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
-const CAPTIVE_PORTAL_STATUS = 511;
+import { isServerErrorStatus } from './api/parseResponse';
 
-/** A captive portal answers with HTML or 511. Any other 5xx comes from our server or its proxy. */
+/** A captive portal answers with HTML or 511. */
 async function isApiResponse(response: Response): Promise<boolean> {
-  if (response.status === CAPTIVE_PORTAL_STATUS) return false;
-  return response.status >= 500 || (response.headers.get('content-type') ?? '').includes('json');
+  if (response.status >= 500) return isServerErrorStatus(response.status);
+  return (response.headers.get('content-type') ?? '').includes('json');
 }
 
 /** Reports whether the API at `apiUrl` is reachable. Returns the unsubscribe function. */
@@ -21,4 +21,9 @@ export function subscribeToConnectivity(apiUrl: string, listener: (isOnline: boo
     // null means unknown, and a request is then worth attempting.
     listener(isConnected !== false && isInternetReachable !== false);
   });
+}
+
+/** iOS reports no network change that happens while the app is in the background. */
+export function refreshConnectivity(): void {
+  void NetInfo.refresh();
 }

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { subscribeToConnectivity } from '../services/connectivity';
+import { refreshConnectivity, subscribeToConnectivity } from '../services/connectivity';
 import { baseApi } from './api/baseApi';
 import type { RootState } from './rootReducer';
 import type { AppThunk } from './types';
@@ -31,7 +31,10 @@ export function watchDeviceStatus(): AppThunk<() => void> {
     // iOS is `inactive` behind a system prompt, which is no reason to refetch.
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       if (status === 'background') dispatch(appBackgrounded());
-      if (status === 'active' && !selectIsAppFocused(getState())) dispatch(appFocused());
+      if (status === 'active' && !selectIsAppFocused(getState())) {
+        refreshConnectivity();
+        dispatch(appFocused());
+      }
     });
 
     return () => {

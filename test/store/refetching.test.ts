@@ -69,6 +69,17 @@ it('refetches on return from the background', async () => {
   expect(api.getRequests('GET /deck')).toHaveLength(2);
 });
 
+it('sends queued changes when the connection returned unreported in the background', async () => {
+  const { api, runThunk } = await launchStore({ jobs: [job] });
+  device.setOnline(false);
+  await runThunk(toggleFavourite(job));
+  device.isOnline = true;
+
+  await returnToForeground();
+
+  expect(api.data.favourites).toMatchObject([{ jobId: job.id }]);
+});
+
 it('does not refetch after a system prompt', async () => {
   const { api } = await launchStore();
 

@@ -70,5 +70,6 @@ export async function resetDevice() {
     listener(getNetworkState());
     return subscribe('network', listener).remove;
   });
+  (NetInfo.refresh as jest.Mock).mockImplementation(async () => events.emit('network', getNetworkState()));
   await AsyncStorage.clear();
 }

@@ -1,5 +1,7 @@
 import { type ApiErrorKind, createApiError } from './apiError';
 
+const CAPTIVE_PORTAL_STATUS = 511;
+
 /** The fields of an RFC 9457 problem and of an OAuth error. */
 interface ErrorBody {
   code?: string;
@@ -16,6 +18,11 @@ function parseJsonObject(text: string): object | null {
   }
 }
 
+/** True for a 5xx from our server or from the proxy in front of it. */
+export function isServerErrorStatus(status: number): boolean {
+  return status >= 500 && status !== CAPTIVE_PORTAL_STATUS;
+}
+
 function getErrorKind(status: number, code: string | undefined): ApiErrorKind {
   if (status >= 500 || status === 408 || status === 429) return 'server';
   if (code === undefined) return 'network';
@@ -24,14 +31,17 @@ function getErrorKind(status: number, code: string | undefined): ApiErrorKind {
 
 /**
  * Returns a successful response's body, or throws an `ApiError`. The API always answers with JSON or
- * 204, so any other `bodyText` comes from an intermediary and its `status` means nothing.
+ * 204, so any other `bodyText` comes from an intermediary, whose `status` never rejects a request.
  */
 export function parseResponse<Body>(status: number, bodyText: string): Body {
   if (status === 204) return null as Body;
 
   const body = parseJsonObject(bodyText);
   if (body === null) {
-    throw createApiError({ kind: 'network', message: `The response with status ${status} is not JSON` });
+    throw createApiError({
+      kind: isServerErrorStatus(status) ? 'server' : 'network',
+      message: `The response with status ${status} is not JSON`,
+    });
   }
   if (status >= 200 && status < 300) return body as Body;
 
