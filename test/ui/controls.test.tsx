@@ -5,6 +5,7 @@ import {
   ProgressRing,
   SearchField,
   SegmentedControl,
+  Spinner,
   SwitchRow,
   TextField,
 } from '../../src/components/ui';
@@ -72,4 +73,10 @@ it('exposes the value of a ProgressRing to screen readers', () => {
   render(<ProgressRing label="Cards seen" value={3} maximum={20} />);
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 3, max: 20 });
+});
+
+it('presents a labelled Spinner to screen readers as a progress indicator', () => {
+  render(<Spinner label="Loading more" />);
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibleName('Loading more');
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { ColorName } from '../../theme';
 
@@ -15,12 +15,11 @@ export function Spinner({ label, color = 'accent', size = 'small' }: SpinnerProp
   const hasLabel = label !== undefined;
 
   return (
-    <ActivityIndicator
-      accessible={hasLabel}
-      aria-hidden={!hasLabel}
-      aria-label={label}
-      color={colors[color]}
-      size={size}
-    />
+    // Unlike View, the native ActivityIndicator ignores `aria-*` props.
+    <View accessible={hasLabel} role="progressbar" aria-hidden={!hasLabel} aria-label={label}>
+      <View aria-hidden>
+        <ActivityIndicator color={colors[color]} size={size} />
+      </View>
+    </View>
   );
 }
