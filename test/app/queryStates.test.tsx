@@ -88,6 +88,12 @@ describe('without content', () => {
     expect(screen.getByText('Job 0')).toBeOnTheScreen();
   });
 
+  it('puts the full-screen error in a scroll view, so that enlarged text cannot hide Retry', async () => {
+    await renderApp({ handlers: { 'GET /jobs': () => buildProblem(500) } });
+
+    expect(screen.getByTestId('error-scroll-view')).toContainElement(screen.getByText('Retry'));
+  });
+
   it('says that the device is offline', async () => {
     const { relaunchApp } = await renderApp();
     device.setOnline(false);

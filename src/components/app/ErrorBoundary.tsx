@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { EmptyState, Screen } from '../ui';
+import { ContentScrollView, EmptyState, Screen } from '../ui';
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -23,12 +23,14 @@ export class ErrorBoundary extends Component<PropsWithChildren<{ onReset: () => 
 
     return (
       <Screen>
-        <EmptyState
-          icon="construct"
-          title="GradDeck hit a problem"
-          message="Your profile and everything you saved are safe."
-          action={{ label: 'Restart GradDeck', onPress: this.resetError }}
-        />
+        <ContentScrollView>
+          <EmptyState
+            icon="construct"
+            title="GradDeck hit a problem"
+            message="Your profile and everything you saved are safe."
+            action={{ label: 'Restart GradDeck', onPress: this.resetError }}
+          />
+        </ContentScrollView>
       </Screen>
     );
   }

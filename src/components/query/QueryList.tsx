@@ -4,7 +4,7 @@ import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { hasQueryFailed, type ListQueryState } from '../../hooks/queryState';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { spacing } from '../../theme';
+import { scrollContentStyle, spacing } from '../../theme';
 import { NextPageFooter } from '../ui';
 import { QueryView } from './QueryView';
 
@@ -92,12 +92,6 @@ export function QueryList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xxl,
-  },
+  content: { ...scrollContentStyle, paddingTop: spacing.xs },
   skeleton: { flex: 1, overflow: 'hidden' },
 });

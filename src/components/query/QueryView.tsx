@@ -5,7 +5,7 @@ import { hasQueryFailed, type QueryState } from '../../hooks/queryState';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { toApiError } from '../../services/api/apiError';
 import { spacing } from '../../theme';
-import { ErrorState } from '../ui';
+import { ContentScrollView, ErrorState } from '../ui';
 import { QueryNotice } from './QueryNotice';
 
 interface QueryViewProps<Data> {
@@ -39,7 +39,11 @@ export function QueryView<Data>({
   if (query.data === undefined) {
     if (!hasQueryFailed(query)) return skeleton;
     const title = isOnline ? `We couldn’t load ${contentName}` : undefined;
-    return <ErrorState title={title} isOffline={!isOnline} onRetry={() => query.refetch()} />;
+    return (
+      <ContentScrollView testID="error-scroll-view">
+        <ErrorState title={title} isOffline={!isOnline} onRetry={() => query.refetch()} />
+      </ContentScrollView>
+    );
   }
 
   return (
