@@ -17,6 +17,8 @@ const OUTDATED_DECK_RETRY_INTERVAL_MS = 60_000;
 
 export interface DailyDeck {
   query: QueryState<CardStackState<DeckCard>>;
+  /** Every card in position order, which a swipe does not change. */
+  cards: DeckCard[];
   /** Returns false when a save is refused at a list's limit. */
   swipeCard: (card: DeckCard, direction: SwipeDirection) => boolean;
   undoSwipe: (swipe: Swipe<DeckCard>) => void;
@@ -60,6 +62,7 @@ export function useDailyDeck(): DailyDeck {
 
   return {
     query: { data: isAwaitingNewDeck ? undefined : stackState, error, isFetching, refetch },
+    cards: deck?.cards ?? [],
     swipeCard(card, direction) {
       const isQueued = dispatch(saveCardState(card.id, direction === 'right' ? 'saved' : 'dismissed'));
       if (isQueued) setSwipedCardIds((cardIds) => [...cardIds, card.id]);

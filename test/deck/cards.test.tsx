@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { GradientBackdrop } from '../../src/components/ui';
 import {
   buildBlogItem,
   buildDeck,
@@ -40,6 +41,17 @@ test.each([
     expect(screen.getByTestId('topic-art', { includeHiddenElements: true })).toBeOnTheScreen();
   },
 );
+
+test('neighbouring cards whose IDs select the same gradient get different ones', async () => {
+  const cards = [buildJobItem({ id: '42' }), buildNewsItem({ id: '42' })].map((content) =>
+    buildDeckCard(content),
+  );
+
+  await renderApp({ data: { deck: buildDeck(cards) } });
+
+  const [firstCover, secondCover] = screen.UNSAFE_getAllByType(GradientBackdrop);
+  expect(firstCover.props.gradient).not.toBe(secondCover.props.gradient);
+});
 
 test('screen readers reach only the top card', async () => {
   await renderJobDeck(3);

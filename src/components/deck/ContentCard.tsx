@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsCardCompact } from '../../hooks/useIsCardCompact';
 import type { ContentItem } from '../../services/api/types';
-import { spacing } from '../../theme';
+import { type GradientName, spacing } from '../../theme';
 import { formatInsightDuration, getInsightSource, getInsightTitle } from '../../utils/insightFormatting';
 import { formatCompanyAndLocation } from '../../utils/jobFormatting';
 import { JobBadges } from '../jobs/JobBadges';
@@ -16,6 +16,8 @@ interface ContentCardProps {
   content: ContentItem;
   /** Why the item is suggested. */
   reason?: string;
+  /** Replaces the gradient of the item's cover art. */
+  gradient?: GradientName;
 }
 
 function getCardText(content: ContentItem): { title: string; source: string } {
@@ -29,14 +31,18 @@ function getCardText(content: ContentItem): { title: string; source: string } {
 }
 
 /** The face of a card in a CardStack. */
-export const ContentCard = memo(function ContentCard({ content, reason }: ContentCardProps): ReactElement {
+export const ContentCard = memo(function ContentCard({
+  content,
+  reason,
+  gradient,
+}: ContentCardProps): ReactElement {
   const isCompact = useIsCardCompact();
   const { title, source } = getCardText(content);
   const job = content.itemType === 'job' ? content.item : undefined;
 
   return (
     <>
-      <ContentCardCover content={content} isCompact={isCompact} />
+      <ContentCardCover content={content} gradient={gradient} isCompact={isCompact} />
       {job && <ContentCardLogoRow job={job} isCompact={isCompact} />}
       <View style={isCompact ? styles.compactBody : styles.body}>
         <View style={styles.text}>

@@ -3,22 +3,24 @@ import { StyleSheet } from 'react-native';
 
 import type { ContentItem } from '../../services/api/types';
 import { getCoverImageUrl } from '../../services/contentImages';
-import { spacing } from '../../theme';
+import { type GradientName, spacing } from '../../theme';
 import { DeadlineBadge } from '../jobs/DeadlineBadge';
 import { BadgeRow, ContentTypeBadge, CoverArt, PlayOverlay } from '../ui';
 
 interface ContentCardCoverProps {
   content: ContentItem;
+  gradient?: GradientName;
   isCompact: boolean;
 }
 
 /** Takes the height that the card's text leaves. */
-export function ContentCardCover({ content, isCompact }: ContentCardCoverProps): ReactElement {
+export function ContentCardCover({ content, gradient, isCompact }: ContentCardCoverProps): ReactElement {
   return (
     <CoverArt
       itemId={content.itemId}
       topicIds={content.item.topics}
       imageUrl={getCoverImageUrl(content)}
+      gradient={gradient}
       style={styles.cover}
     >
       <BadgeRow style={[styles.badges, { padding: isCompact ? spacing.md : spacing.lg }]}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { DailyDeck } from '../../hooks/useDailyDeck';
 import { useImagePrefetch } from '../../hooks/useImagePrefetch';
 import { QueryView } from '../query';
+import { getAlternatingGradients } from '../ui';
 import { CardStack } from './CardStack';
 import { CardStackSkeleton } from './CardStackSkeleton';
 import { ContentCard } from './ContentCard';
@@ -14,7 +15,8 @@ interface DeckStackProps {
 }
 
 export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
-  const { query, swipeCard, undoSwipe, openCard } = deck;
+  const { query, cards, swipeCard, undoSwipe, openCard } = deck;
+  const gradients = getAlternatingGradients(cards.map(({ itemId }) => itemId));
   useImagePrefetch(query.data?.items);
 
   return (
@@ -28,7 +30,9 @@ export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
           items={items}
           swipes={swipes}
           keyExtractor={(card) => card.id}
-          renderCard={(card) => <ContentCard content={card} reason={card.reason} />}
+          renderCard={(card) => (
+            <ContentCard content={card} reason={card.reason} gradient={gradients[cards.indexOf(card)]} />
+          )}
           endState={<DeckEndState swipes={swipes} onUndo={undoSwipe} onOpenFeed={onOpenFeed} />}
           onSwipe={swipeCard}
           onUndo={undoSwipe}

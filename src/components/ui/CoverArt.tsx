@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { gradients } from '../../theme';
+import { gradients, type GradientName } from '../../theme';
 import { getCoverDesign } from './coverDesign';
 import { RemoteImage } from './RemoteImage';
 import { TopicArt } from './TopicArt';
@@ -10,6 +10,8 @@ interface CoverArtProps {
   itemId: string;
   topicIds: readonly string[];
   imageUrl?: string | null;
+  /** Replaces the gradient that `itemId` selects. */
+  gradient?: GradientName;
   /** Must give the cover a size, through `height`, `aspectRatio` or `flex`. */
   style: StyleProp<ViewStyle>;
 }
@@ -19,10 +21,11 @@ export function CoverArt({
   itemId,
   topicIds,
   imageUrl,
+  gradient,
   style,
   children,
 }: PropsWithChildren<CoverArtProps>): ReactElement {
-  const design = getCoverDesign(itemId, topicIds);
+  const design = getCoverDesign(itemId, topicIds, gradient);
 
   return (
     <View style={[styles.cover, { backgroundColor: gradients[design.gradient][0] }, style]}>

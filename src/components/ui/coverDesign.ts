@@ -53,14 +53,35 @@ const LAYOUTS: CoverLayout[] = [
 
 const GRADIENT_NAMES = Object.keys(gradients) as GradientName[];
 
-/** The topic selects the icons; `itemId` selects their order, the gradient and the layout. */
-export function getCoverDesign(itemId: string, topicIds: readonly string[]): CoverDesign {
+function getItemGradient(itemId: string): GradientName {
+  return selectBySeed(GRADIENT_NAMES, `gradient:${itemId}`);
+}
+
+/** Returns each item's own gradient, or another one where it would repeat that of the previous item. */
+export function getAlternatingGradients(itemIds: readonly string[]): GradientName[] {
+  const gradientNames: GradientName[] = [];
+  for (const itemId of itemIds) {
+    const itemGradient = getItemGradient(itemId);
+    const allowedGradients = GRADIENT_NAMES.filter((gradient) => gradient !== gradientNames.at(-1));
+    gradientNames.push(
+      allowedGradients.includes(itemGradient) ? itemGradient : selectBySeed(allowedGradients, itemId),
+    );
+  }
+  return gradientNames;
+}
+
+/** The topic selects the icons; `itemId` selects their order, the layout and the default `gradient`. */
+export function getCoverDesign(
+  itemId: string,
+  topicIds: readonly string[],
+  gradient: GradientName = getItemGradient(itemId),
+): CoverDesign {
   const icons = getCoverIcons(topicIds);
   const mainIcon = selectBySeed(icons, `icon:${itemId}`);
 
   return {
     ...selectBySeed(LAYOUTS, `layout:${itemId}`),
-    gradient: selectBySeed(GRADIENT_NAMES, `gradient:${itemId}`),
+    gradient,
     icons: [mainIcon, ...icons.filter((icon) => icon !== mainIcon)],
   };
 }

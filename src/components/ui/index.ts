@@ -46,4 +46,5 @@ export { TextField, type TextFieldProps } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { getAlternatingGradients } from './coverDesign';
 export { getTopicIcon } from './topicIcons';
