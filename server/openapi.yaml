@@ -1343,8 +1343,8 @@ components:
       type: string
       minLength: 1
       maxLength: 200
-      pattern: \S
-      description: An identifier chosen by the back office.
+      pattern: ^\S(.*\S)?$
+      description: An identifier chosen by the back office, without leading or trailing whitespace.
     WebUrl:
       type: string
       maxLength: 2048
@@ -1547,6 +1547,9 @@ components:
           enum: [on_site, hybrid, remote, null]
           nullable: true
         visaSponsorship: { type: boolean, nullable: true }
+        description:
+          type: string
+          description: Present on a deck card, for offline reading.
     Job:
       allOf:
         - { $ref: '#/components/schemas/JobSummary' }
@@ -1697,6 +1700,9 @@ components:
         imageUrl: { type: string, nullable: true }
         topics: { type: array, items: { type: string } }
         publishedAt: { type: string, format: date-time }
+        body:
+          type: string
+          description: Present on a deck card, for offline reading.
     BlogPost:
       allOf:
         - { $ref: '#/components/schemas/BlogPostSummary' }

@@ -9,6 +9,7 @@ function sendArticles(items: object[]) {
 
 it.each([
   ['id', 'first'],
+  ['id', 'second '],
   ['topics', ['astrology']],
   ['sourceUrl', 'javascript:void(0)'],
   ['publishedAt', '2027-02-30T00:00:00Z'],
