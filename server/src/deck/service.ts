@@ -13,6 +13,7 @@ import {
 } from '../feed/viewer.ts';
 import { getProfile } from '../profiles/repository.ts';
 import { listTopics } from '../topics/repository.ts';
+import { attachFullText } from './full-text-repository.ts';
 import { getLocalDate } from './local-date.ts';
 import {
   listCards,
@@ -85,7 +86,8 @@ export async function getDeck(dependencies: RankingDependencies, userId: string)
   const { key, cards } =
     storedDeck.cards.length === DECK_SIZE ? storedDeck : await buildDeck(dependencies, userId);
   await markDeckRequested(database, key, viewer.now);
-  return { date: key.date, cards: await attachContent(database, cards, viewer.now) };
+  const summaryCards = await attachContent(database, cards, viewer.now);
+  return { date: key.date, cards: await attachFullText(database, summaryCards) };
 }
 
 /** Runs in the transaction that saves `profile`. A deck that does not exist yet is left to `getDeck`. */
