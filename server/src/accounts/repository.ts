@@ -6,7 +6,7 @@ export interface AuthenticatedUser {
   passwordChangedAt: string;
 }
 
-export interface StoredCredentials extends AuthenticatedUser {
+interface StoredCredentials extends AuthenticatedUser {
   passwordHash: string;
 }
 
@@ -102,7 +102,7 @@ export async function updatePassword(
   ]);
 }
 
-/** Clears the credentials, so that the address is free and nobody can sign in. */
+/** Clears the credentials, so that the address can be reused and nobody can sign in. */
 export async function markUserDeleted(transaction: Queryable, userId: string, now: Date): Promise<void> {
   await transaction.query(
     `UPDATE users
@@ -115,4 +115,9 @@ export async function markUserDeleted(transaction: Queryable, userId: string, no
 /** Foreign keys cascade the deletion to every row of the user. */
 export async function deleteUser(database: Queryable, userId: string): Promise<void> {
   await database.query('DELETE FROM users WHERE id = $1', [userId]);
+}
+
+export async function isUserStored(database: Queryable, userId: string): Promise<boolean> {
+  const { rowCount } = await database.query('SELECT FROM users WHERE id = $1', [userId]);
+  return rowCount === 1;
 }

@@ -1,10 +1,10 @@
 import type { Queryable } from '../database/pool.ts';
-import { BadRequestError } from '../http/errors.ts';
+import { createFieldError, type BadRequestError } from '../http/errors.ts';
 import { listTopics } from '../topics/repository.ts';
+import { assertKnownTopicIds } from '../topics/validation.ts';
 
-/** Names the item and its field in the same form as the OpenAPI validator. */
 export function createItemError(index: number, fieldName: string, problem: string): BadRequestError {
-  return new BadRequestError('invalid_request', `request/body/items/${index}/${fieldName} ${problem}`);
+  return createFieldError(`body/items/${index}/${fieldName}`, problem);
 }
 
 export function assertUniqueValues<FieldName extends string>(
@@ -20,9 +20,8 @@ export function assertUniqueValues<FieldName extends string>(
 }
 
 export async function assertKnownTopics(database: Queryable, items: { topics: string[] }[]): Promise<void> {
-  const topicIds = new Set((await listTopics(database)).map((topic) => topic.id));
+  const knownTopics = await listTopics(database);
   for (const [index, item] of items.entries()) {
-    const unknownTopicId = item.topics.find((topicId) => !topicIds.has(topicId));
-    if (unknownTopicId) throw createItemError(index, 'topics', `contains unknown topic "${unknownTopicId}"`);
+    assertKnownTopicIds(item.topics, knownTopics, `body/items/${index}/topics`);
   }
 }

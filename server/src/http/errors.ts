@@ -48,3 +48,8 @@ export class TooManyRequestsError extends HttpError {
     super(429, code, detail);
   }
 }
+
+/** Names the field in the same form as the OpenAPI validator. `fieldPath` is, for example, `body/topics`. */
+export function createFieldError(fieldPath: string, problem: string): BadRequestError {
+  return new BadRequestError('invalid_request', `request/${fieldPath} ${problem}`);
+}

@@ -23,7 +23,7 @@ function isNamedAfterCity(location: Location, namesakes: Location[]): boolean {
   );
 }
 
-/** A country, then a major region, then the most populous.  */
+/** A country, then a major region, then the most populous. */
 function chooseByName(candidates: Location[], preferredCountryCode: string | null): Location | undefined {
   return (
     // In the US, "Georgia" is the state.

@@ -14,10 +14,10 @@ export interface Mention {
   qualifiers: Location[];
 }
 
-const TRANSPARENT_TOKEN_TYPES: Token['type'][] = ['remote', 'ignored', 'number'];
+const SKIPPED_TOKEN_TYPES: Token['type'][] = ['remote', 'ignored', 'number'];
 
 function listBareMentions(allTokens: Token[]): Mention[] {
-  const tokens = allTokens.filter((token) => !TRANSPARENT_TOKEN_TYPES.includes(token.type));
+  const tokens = allTokens.filter((token) => !SKIPPED_TOKEN_TYPES.includes(token.type));
   const mentions: Mention[] = [];
   let followsUnknownWord = false;
   tokens.forEach(({ type, text, candidates }, index) => {

@@ -11,12 +11,12 @@ const ABBREVIATIONS = new Map([
   ['mount', 'mt'],
 ]);
 
-export function splitWords(text: string): string[] {
+export function splitNameWords(text: string): string[] {
   const foldedText = foldText(text).replace(APOSTROPHE_PATTERN, '').replace(INITIAL_STOP_PATTERN, '');
   return (foldedText.match(WORD_PATTERN) ?? []).map((word) => ABBREVIATIONS.get(word) ?? word);
 }
 
 /** Returns the form in which the gazetteer indexes a name. */
 export function normaliseName(text: string): string {
-  return splitWords(text).join(' ');
+  return splitNameWords(text).join(' ');
 }

@@ -17,7 +17,7 @@ export interface ParsedLocation {
 }
 
 /** In "Arlington or Reston, VA", the bare name prefers the region, then the country, of the qualified one. */
-function chooseNear(mention: Mention, neighbour: Location): Location | undefined {
+function chooseCandidateNear(mention: Mention, neighbour: Location): Location | undefined {
   const regions = neighbour.kind === 'city' && neighbour.region ? [neighbour.region] : [];
   const location = chooseCandidate(mention, getCountry(neighbour).id);
   if (location?.kind !== 'city' || isWorldCity(location)) return location;
@@ -30,7 +30,7 @@ function chooseLocations(mentions: Mention[], countryCode: string | null): Locat
   return mentions
     .map((mention) =>
       neighbour && !isQualified(mention)
-        ? chooseNear(mention, neighbour)
+        ? chooseCandidateNear(mention, neighbour)
         : chooseCandidate(mention, countryCode),
     )
     .filter((location) => location !== undefined);

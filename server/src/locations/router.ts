@@ -1,9 +1,8 @@
 import { Router } from 'express';
 import type { ApiRequest, ApiResponse } from '../api/types.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { BadRequestError } from '../http/errors.ts';
-import { findProfile } from '../profiles/repository.ts';
-import { resolveLocationQuery } from './location-query.ts';
+import { createFieldError } from '../http/errors.ts';
+import { findUserCountryCode } from './service.ts';
 import { suggestLocations, suggestNearestCity } from './suggestions.ts';
 
 export function createLocationsRouter({
@@ -21,10 +20,9 @@ export function createLocationsRouter({
         return;
       }
       if (lat !== undefined || lng !== undefined) {
-        throw new BadRequestError('invalid_request', 'request/query must have both lat and lng, or neither');
+        throw createFieldError('query', 'must have both lat and lng, or neither');
       }
-      const profile = await findProfile(database, response.locals.userId);
-      const userCountryCode = profile ? resolveLocationQuery(gazetteer, profile.location).countryCode : null;
+      const userCountryCode = await findUserCountryCode({ database, gazetteer }, response.locals.userId);
       response.json({ items: suggestLocations(gazetteer, q, userCountryCode) });
     },
   );

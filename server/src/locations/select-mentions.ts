@@ -45,7 +45,7 @@ function isUnknownNamesake(mention: Mention, laterMentions: Mention[], countryCo
 }
 
 /** Beside a named location, a country code that qualifies nothing is a site's abbreviation: "Hong Kong, STP". */
-function isStrayCode(mention: Mention, mentions: Mention[], countryCode: string | null): boolean {
+function isSiteAbbreviation(mention: Mention, mentions: Mention[], countryCode: string | null): boolean {
   if (!mention.isCode || isQualified(mention) || UNAMBIGUOUS_COUNTRY_CODES.has(mention.text)) return false;
   if (chooseCandidate(mention, countryCode)?.kind !== 'country') return false;
   const isInsideAddress = mention.followsUnknownWord && mention !== mentions.at(-1);
@@ -65,5 +65,5 @@ export function selectMentions(allMentions: Mention[], countryCode: string | nul
   const reliableMentions = allMentions.filter(isReliable);
   if (reliableMentions.length === 0) return allMentions.filter((mention) => isSiteName(mention, countryCode));
   const mentions = dropUnknownNamesakes(reliableMentions, countryCode);
-  return mentions.filter((mention) => !isStrayCode(mention, mentions, countryCode));
+  return mentions.filter((mention) => !isSiteAbbreviation(mention, mentions, countryCode));
 }

@@ -1,5 +1,5 @@
 import type { Gazetteer } from './gazetteer.ts';
-import { splitWords } from './normalise-name.ts';
+import { splitNameWords } from './normalise-name.ts';
 import type { Location } from './types.ts';
 import {
   CONJUNCTIONS,
@@ -57,7 +57,7 @@ function readToken(
 }
 
 function tokeniseSegment(gazetteer: Gazetteer, segment: string): Token[] {
-  const words = splitWords(segment.replaceAll('&', ' and '));
+  const words = splitNameWords(segment.replaceAll('&', ' and '));
   // "IN", "OR" and "de" are also ordinary words, so a code must be in upper case or end its segment.
   const upperCaseWords = segment.match(UPPER_CASE_CODE_PATTERN) ?? [];
   const possibleCodes = [...upperCaseWords.map((word) => word.toLowerCase()), ...words.slice(-1)];

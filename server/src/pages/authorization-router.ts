@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { emailSchema, newPasswordSchema } from '../accounts/credential-schemas.ts';
 import { authenticateUser, registerUser } from '../accounts/service.ts';
 import { createOAuthServer, throwOriginalError, type OAuthDependencies } from '../auth/oauth-server.ts';
-import { BadRequestError } from '../http/errors.ts';
+import { createFieldError } from '../http/errors.ts';
 import { getIpAddress } from '../http/ip-address.ts';
 import {
   buildAuthorizationUrls,
@@ -34,7 +34,7 @@ export function createAuthorizationRouter(dependencies: OAuthDependencies): Rout
 
   function getAuthorizationRequest(request: Request): AuthorizationRequest {
     const query = parseAuthorizationRequest(request.query, dependencies.redirectUris);
-    if (!query) throw new BadRequestError('invalid_request', 'request/query is not an authorization request');
+    if (!query) throw createFieldError('query', 'is not an authorization request');
     return query;
   }
 

@@ -4,7 +4,7 @@ import { contentSecurityPolicy, crossOriginOpenerPolicy } from 'helmet';
 import type { Dependencies } from '../dependencies.ts';
 import { createAccountPagesRouter } from './account-router.ts';
 import { createAuthorizationRouter } from './authorization-router.ts';
-import { handlePageError } from './notices.ts';
+import { handlePageError } from './error-handler.ts';
 import { createPasswordRouter } from './password-router.ts';
 import { renderTemplate } from './templates.ts';
 

@@ -22,7 +22,7 @@ export function createProfilesRouter(dependencies: ProfileDependencies): Router 
     '/me/time-zone',
     async (request: ApiRequest<'saveTimeZone'>, response: ApiResponse<'saveTimeZone'>) => {
       await saveTimeZone(database, response.locals.userId, request.body.timeZone);
-      response.status(204).end();
+      response.sendStatus(204);
     },
   );
 

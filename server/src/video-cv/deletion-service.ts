@@ -1,7 +1,9 @@
-import type { Queryable } from '../database/pool.ts';
+import { isUserStored, lockUser } from '../accounts/repository.ts';
+import type { Database, Queryable } from '../database/pool.ts';
 import { enqueueTask } from '../database/task-queue.ts';
+import { runInTransaction } from '../database/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { deleteVideoCvRow, findVideoCv, isUserStored } from './repository.ts';
+import { deleteVideoCvRow, findVideoCv, getVideoCv } from './repository.ts';
 import type { VideoReference } from './video-storage.ts';
 
 /** Deletes the rows now, and their files in a task that commits with them. */
@@ -10,6 +12,14 @@ export async function deleteVideoCvs(transaction: Queryable, videos: VideoRefere
     await deleteVideoCvRow(transaction, { id, userId });
     await enqueueTask(transaction, 'delete_video_files', { id, userId });
   }
+}
+
+export function deleteVideoCv(database: Database, reference: VideoReference): Promise<void> {
+  return runInTransaction(database, async (transaction) => {
+    // Without the lock, a cancelled upload could still replace the ready video.
+    await lockUser(transaction, reference.userId);
+    await deleteVideoCvs(transaction, [await getVideoCv(transaction, reference)]);
+  });
 }
 
 /** Deletes the files that a finished or deleted video does not refer to, including those of a killed writer. */

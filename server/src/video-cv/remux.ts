@@ -21,7 +21,7 @@ const DURATION_TOLERANCE_SEC = 1;
 /** Over a minute at 240 frames a second. Each packet takes memory, however small it is. */
 export const MAX_PACKET_COUNT = 20_000;
 
-export type RemuxResult = { content: Uint8Array[]; durationSec: number } | { failureReason: FailureReason };
+type RemuxResult = { content: Uint8Array[]; durationSec: number } | { failureReason: FailureReason };
 
 // Its warnings about unsupported codecs would be plain text in the server's JSON log.
 Logging.level = LogLevel.Silent;

@@ -1,5 +1,6 @@
 import type { Schemas } from '../api/types.ts';
 import type { Queryable } from '../database/pool.ts';
+import { NotFoundError } from '../http/errors.ts';
 import type { VideoReference } from './video-storage.ts';
 
 export type FailureReason = NonNullable<Schemas['VideoCv']['failureReason']>;
@@ -22,7 +23,7 @@ export interface ProcessedFile {
   durationSec: number;
 }
 
-const COLUMNS = `
+const VIDEO_COLUMNS_SQL = `
   id, user_id AS "userId", state, failure_reason AS "failureReason", size_bytes AS "sizeBytes",
   uploaded_bytes AS "uploadedBytes", duration_sec AS "durationSec", storage_keys AS "storageKeys",
   processing_attempt_count AS "processingAttemptCount", created_at AS "createdAt"`;
@@ -47,16 +48,23 @@ export async function findVideoCv(
   { id, userId }: VideoReference,
 ): Promise<VideoCv | undefined> {
   const { rows } = await database.query<VideoCv>(
-    `SELECT ${COLUMNS} FROM video_cvs WHERE id = $1 AND user_id = $2`,
+    `SELECT ${VIDEO_COLUMNS_SQL} FROM video_cvs WHERE id = $1 AND user_id = $2`,
     [id, userId],
   );
   return rows[0];
 }
 
+export async function getVideoCv(database: Queryable, reference: VideoReference): Promise<VideoCv> {
+  const video = await findVideoCv(database, reference);
+  if (!video)
+    throw new NotFoundError('video_cv_not_found', `The user has no video CV with id ${reference.id}`);
+  return video;
+}
+
 /** Newest first. */
 export async function listVideoCvs(database: Queryable, userId: string): Promise<VideoCv[]> {
   const { rows } = await database.query<VideoCv>(
-    `SELECT ${COLUMNS} FROM video_cvs WHERE user_id = $1 ORDER BY sequence_number DESC`,
+    `SELECT ${VIDEO_COLUMNS_SQL} FROM video_cvs WHERE user_id = $1 ORDER BY sequence_number DESC`,
     [userId],
   );
   return rows;
@@ -99,7 +107,7 @@ export async function appendChunk(
     `UPDATE video_cvs
      SET uploaded_bytes = uploaded_bytes + $3, storage_keys = array_append(storage_keys, $4), updated_at = $5
      WHERE id = $1 AND state = 'uploading' AND uploaded_bytes = $2
-     RETURNING ${COLUMNS}`,
+     RETURNING ${VIDEO_COLUMNS_SQL}`,
     [id, chunk.offset, chunk.sizeBytes, chunk.storageKey, now],
   );
   return rows[0];
@@ -118,7 +126,7 @@ export async function startProcessingAttempt(
     `UPDATE video_cvs
      SET processing_attempt_count = processing_attempt_count + 1, updated_at = $2
      WHERE id = $1 AND state = 'processing'
-     RETURNING ${COLUMNS}`,
+     RETURNING ${VIDEO_COLUMNS_SQL}`,
     [id, now],
   );
   return rows[0];
@@ -152,9 +160,4 @@ export async function markFailed(
 
 export async function deleteVideoCvRow(database: Queryable, { id, userId }: VideoReference): Promise<void> {
   await database.query('DELETE FROM video_cvs WHERE id = $1 AND user_id = $2', [id, userId]);
-}
-
-export async function isUserStored(database: Queryable, userId: string): Promise<boolean> {
-  const { rowCount } = await database.query('SELECT FROM users WHERE id = $1', [userId]);
-  return rowCount === 1;
 }

@@ -4,10 +4,11 @@ import type { ApiRequest, ApiResponse, Schemas } from '../api/types.ts';
 import { HOUR_MS } from '../clock.ts';
 import { BadRequestError } from '../http/errors.ts';
 import { getIpAddress } from '../http/ip-address.ts';
+import { deleteVideoCv } from './deletion-service.ts';
 import { createPlaybackUrl, type PlaybackUrlDependencies } from './playback-url.ts';
 import type { VideoDependencies } from './processing-service.ts';
-import { listVideoCvs, type VideoCv } from './repository.ts';
-import { completeUpload, deleteVideoCv, getVideoCv, startUpload, storeChunk } from './upload-service.ts';
+import { getVideoCv, listVideoCvs, type VideoCv } from './repository.ts';
+import { completeUpload, startUpload, storeChunk } from './upload-service.ts';
 
 const OWNER_URL_LIFETIME_MS = HOUR_MS;
 
@@ -27,15 +28,8 @@ export function createVideoCvRouter(dependencies: VideoDependencies & PlaybackUr
   const { database, publicUrl } = dependencies;
   const router = Router();
 
-  function serialiseVideo({
-    id,
-    state,
-    sizeBytes,
-    uploadedBytes,
-    durationSec,
-    createdAt,
-    failureReason,
-  }: VideoCv): Schemas['VideoCv'] {
+  function serialiseVideo(video: VideoCv): Schemas['VideoCv'] {
+    const { id, state, sizeBytes, uploadedBytes, durationSec, createdAt, failureReason } = video;
     return {
       id,
       state,
@@ -72,8 +66,8 @@ export function createVideoCvRouter(dependencies: VideoDependencies & PlaybackUr
   router.delete(
     '/video-cv/:id',
     async (request: ApiRequest<'deleteVideoCv'>, response: ApiResponse<'deleteVideoCv'>) => {
-      await deleteVideoCv(dependencies, { id: request.params.id, userId: response.locals.userId });
-      response.status(204).end();
+      await deleteVideoCv(database, { id: request.params.id, userId: response.locals.userId });
+      response.sendStatus(204);
     },
   );
 

@@ -1,14 +1,13 @@
 import { lockUser } from '../accounts/repository.ts';
 import type { Schemas } from '../api/types.ts';
-import type { Queryable } from '../database/pool.ts';
 import { runInTransaction } from '../database/transaction.ts';
-import { BadRequestError, ConflictError, HttpError, NotFoundError } from '../http/errors.ts';
+import { BadRequestError, ConflictError, createFieldError, HttpError } from '../http/errors.ts';
 import { consumeRateLimit } from '../rate-limits/limiter.ts';
 import { deleteUnusedFiles, deleteVideoCvs } from './deletion-service.ts';
 import { enqueueProcessing, type VideoDependencies } from './processing-service.ts';
 import {
   appendChunk,
-  findVideoCv,
+  getVideoCv,
   insertVideoCv,
   listVideoCvs,
   markProcessing,
@@ -21,13 +20,6 @@ export const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
 export const MAX_CHUNK_COUNT = 10_000;
 /** Bounds the storage that one user can hold. A further upload replaces the oldest. */
 export const MAX_OPEN_UPLOAD_COUNT = 10;
-
-export async function getVideoCv(database: Queryable, reference: VideoReference): Promise<VideoCv> {
-  const video = await findVideoCv(database, reference);
-  if (!video)
-    throw new NotFoundError('video_cv_not_found', `The user has no video CV with id ${reference.id}`);
-  return video;
-}
 
 /** Returns the new video's ID. */
 export async function startUpload(
@@ -71,7 +63,7 @@ async function* checkChunkSize(
       );
     yield bytes;
   }
-  if (sizeBytes === 0) throw new BadRequestError('invalid_request', 'request/body must not be empty');
+  if (sizeBytes === 0) throw createFieldError('body', 'must not be empty');
 }
 
 /**
@@ -128,13 +120,5 @@ export function completeUpload(
     await markProcessing(transaction, video.id, clock.getNow());
     await enqueueProcessing(transaction, video);
     return getVideoCv(transaction, video);
-  });
-}
-
-export function deleteVideoCv({ database }: VideoDependencies, reference: VideoReference): Promise<void> {
-  return runInTransaction(database, async (transaction) => {
-    // Without the lock, a cancelled upload could still replace the ready video.
-    await lockUser(transaction, reference.userId);
-    await deleteVideoCvs(transaction, [await getVideoCv(transaction, reference)]);
   });
 }
