@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { getVideoKeyPrefix, type VideoStorage } from '../src/video-cv/video-storage.ts';
 
-export interface MemoryVideoStorage extends VideoStorage {
+interface MemoryVideoStorage extends VideoStorage {
   listKeys(prefix?: string): string[];
 }
 

@@ -41,7 +41,7 @@ async function publishFixtures(
 
 /**
  * Publishes the fixtures, dated relative to now, and the test logins through the API at `apiUrl`.
- * Returns false, and changes nothing, when the database has data that this function did not start.
+ * Returns false, and changes nothing, when the database has data but no MARKER_SCHEMA.
  */
 export async function seedDatabase(dependencies: Dependencies, apiUrl: string): Promise<boolean> {
   if (!(await canSeedDatabase(dependencies.database))) return false;

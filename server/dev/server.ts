@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createApp } from '../src/app.ts';
+import { APP_REDIRECT_URI } from '../src/auth/oauth-server.ts';
 import { systemClock } from '../src/clock.ts';
 import { migrateDatabase } from '../src/database/migrations.ts';
 import { createPool } from '../src/database/pool.ts';
@@ -35,10 +36,7 @@ export async function startDevServer(
     pushSender: createPushRelay(),
     videoStorage,
     publicUrl: configuration.PUBLIC_URL,
-    redirectUris: [
-      'com.graddeck.app://auth/callback',
-      ...previewOrigins.map((origin) => `${origin}/auth/callback`),
-    ],
+    redirectUris: [APP_REDIRECT_URI, ...previewOrigins.map((origin) => `${origin}/auth/callback`)],
     backOfficeApiKey: BACK_OFFICE_API_KEY,
     signingSecret: configuration.SIGNING_SECRET,
     trustedProxyCount: configuration.TRUST_PROXY,

@@ -1,4 +1,5 @@
 import { createApp } from './app.ts';
+import { APP_REDIRECT_URI } from './auth/oauth-server.ts';
 import { systemClock } from './clock.ts';
 import { parseConfiguration } from './configuration.ts';
 import { createPool } from './database/pool.ts';
@@ -23,7 +24,7 @@ const dependencies: Dependencies = {
     : undefined,
   videoStorage: createFileVideoStorage(configuration.MEDIA_DIRECTORY),
   publicUrl: configuration.PUBLIC_URL,
-  redirectUris: ['com.graddeck.app://auth/callback'],
+  redirectUris: [APP_REDIRECT_URI],
   backOfficeApiKey: configuration.BACK_OFFICE_API_KEY,
   signingSecret: configuration.SIGNING_SECRET,
   trustedProxyCount: configuration.TRUST_PROXY,

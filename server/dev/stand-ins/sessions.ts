@@ -6,7 +6,7 @@ import {
 import { generateToken } from '../../src/auth/tokens.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 
-export interface DevSession {
+interface DevSession {
   userId: string;
   accessToken: string;
   refreshToken: string;

@@ -4,7 +4,7 @@ import type { Queryable } from '../database/pool.ts';
 export type ImportedAccount = Schemas['AccountInput'];
 
 /** Reads parameter $1, a JSON array of ImportedAccount. */
-const IMPORTED_ROWS = `json_to_recordset($1)
+const IMPORTED_ROWS_SQL = `json_to_recordset($1)
   AS imported ("authSubject" text, email text, "passwordHash" text, "passwordChangedAt" timestamptz(3))`;
 
 export async function recordDeletedAuthSubject(transaction: Queryable, userId: string): Promise<void> {
@@ -34,7 +34,7 @@ export async function findDeletedAuthSubjects(
   return new Set(rows.map((row) => row.authSubject));
 }
 
-/** Moves each linked user to the imported address if it is free, and voids links sent to the old one. */
+/** Moves each linked user to the imported address if it is unused, and invalidates links sent to the old one. */
 export async function updateChangedEmails(
   transaction: Queryable,
   accounts: ImportedAccount[],
@@ -42,7 +42,7 @@ export async function updateChangedEmails(
   await transaction.query(
     `WITH changed_users AS (
        UPDATE users SET email = imported.email
-       FROM ${IMPORTED_ROWS}
+       FROM ${IMPORTED_ROWS_SQL}
        WHERE users.auth_subject = imported."authSubject"
          AND NOT EXISTS (SELECT FROM users AS owner WHERE owner.email = imported.email)
        RETURNING users.id
@@ -61,7 +61,7 @@ export async function insertOrLinkUsers(
   await transaction.query(
     `INSERT INTO users (auth_subject, email, password_hash, password_changed_at, email_confirmed_at, created_at)
      SELECT "authSubject", email, "passwordHash", "passwordChangedAt", $2, $2
-     FROM ${IMPORTED_ROWS}
+     FROM ${IMPORTED_ROWS_SQL}
      WHERE NOT EXISTS (SELECT FROM users WHERE auth_subject = imported."authSubject")
      ON CONFLICT (email) DO UPDATE SET auth_subject = excluded.auth_subject WHERE users.auth_subject IS NULL`,
     [JSON.stringify(accounts), now],
@@ -75,7 +75,7 @@ export async function findConflictingAuthSubject(
 ): Promise<string | undefined> {
   const { rows } = await transaction.query<{ authSubject: string }>(
     `SELECT "authSubject"
-     FROM ${IMPORTED_ROWS}
+     FROM ${IMPORTED_ROWS_SQL}
      JOIN users USING (email)
      WHERE users.auth_subject IS DISTINCT FROM imported."authSubject"
      LIMIT 1`,
@@ -98,7 +98,7 @@ export async function replaceOutdatedPasswords(
      SET password_hash = imported."passwordHash",
          password_changed_at = imported."passwordChangedAt",
          email_confirmed_at = coalesce(email_confirmed_at, $2)
-     FROM ${IMPORTED_ROWS}
+     FROM ${IMPORTED_ROWS_SQL}
      WHERE users.auth_subject = imported."authSubject"
        AND (email_confirmed_at IS NULL OR password_changed_at < imported."passwordChangedAt")
      RETURNING users.id`,

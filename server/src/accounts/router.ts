@@ -14,12 +14,12 @@ export function createAccountsRouter(dependencies: AccountDependencies): Router 
 
   router.delete('/me', async (_request, response: ApiResponse<'deleteAccount'>) => {
     await deleteAccount(dependencies, response.locals.userId);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.post('/me/confirmation-email', async (request, response: ApiResponse<'resendConfirmationEmail'>) => {
     await resendConfirmationEmail(dependencies, response.locals.userId, getIpAddress(request));
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get('/me/export', async (_request, response: ApiResponse<'exportAccount'>) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
-import { serializeError } from '../logger.ts';
+import { serialiseError } from '../logger.ts';
 
 /** Logs no header or query string: they contain tokens, e-mail addresses and search text. */
 export function createRequestLogger(logger: Logger): RequestHandler {
@@ -19,7 +19,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     serializers: {
       req: (request: Request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
       res: (response: Response) => ({ statusCode: response.statusCode }),
-      err: serializeError,
+      err: serialiseError,
     },
   });
 }

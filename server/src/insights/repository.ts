@@ -33,20 +33,6 @@ export async function getInsight<ItemType extends Schemas['InsightType']>(
   return rows[0].insight;
 }
 
-/** Includes withdrawn items, in no particular order. */
-export async function findInsightItems(
-  database: Queryable,
-  keys: InsightKey[],
-): Promise<Schemas['InsightItem'][]> {
-  const { rows } = await database.query<Schemas['InsightItem']>(
-    `SELECT ${INSIGHT_ITEM_COLUMNS_SQL}
-     FROM unnest($1::text[], $2::text[]) AS requested (item_type, id)
-     JOIN insights USING (item_type, id)`,
-    [keys.map((key) => key.itemType), keys.map((key) => key.itemId)],
-  );
-  return rows;
-}
-
 /** Of the newest items that share a topic (any item, if `topics` is empty), those that share the most. */
 export async function listRelatedInsights(
   database: Queryable,

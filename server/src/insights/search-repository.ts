@@ -7,7 +7,7 @@ import { INSIGHT_ITEM_COLUMNS_SQL, IS_INSIGHT_PUBLISHED_SQL } from './insight-sq
 /** An item's publishedAt, itemType and itemId. */
 export const insightKeysetSchema = z.tuple([timestampSchema, z.string(), z.string()]);
 
-export interface InsightSearch {
+interface InsightSearch {
   words: string[];
   /** Selects the items whose title matches, or the other matches. Every item matches empty `words` by title. */
   isTitleMatch: boolean;

@@ -20,7 +20,7 @@ export function createNotificationsRouter({
 
   router.delete('/me/push-token', async (_request, response: ApiResponse<'deletePushToken'>) => {
     await deleteSessionPushToken(database, response.locals.sessionId);
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get(

@@ -7,7 +7,7 @@ export interface UnlockKey {
   companyId: string;
 }
 
-const SELECT_UNLOCKS = `
+const SELECT_UNLOCKS_SQL = `
   SELECT unlocks.id, user_id AS "userId", company_id AS "companyId", companies.name AS "companyName",
          companies.logo_url AS "companyLogoUrl", unlocked_at AS "unlockedAt", is_seen AS seen
   FROM unlocks
@@ -18,7 +18,7 @@ export async function findUnlock(
   { userId, companyId }: UnlockKey,
 ): Promise<Schemas['Unlock'] | undefined> {
   const { rows } = await database.query<Schemas['Unlock']>(
-    `${SELECT_UNLOCKS} WHERE user_id = $1 AND company_id = $2`,
+    `${SELECT_UNLOCKS_SQL} WHERE user_id = $1 AND company_id = $2`,
     [userId, companyId],
   );
   return rows[0];
@@ -45,7 +45,7 @@ export async function listUnlocks(
   cursor: TimestampCursor | undefined,
 ): Promise<Schemas['Unlock'][]> {
   const { rows } = await database.query<Schemas['Unlock']>(
-    `${SELECT_UNLOCKS}
+    `${SELECT_UNLOCKS_SQL}
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (unlocked_at, unlocks.id) < ($2, $3::uuid))
      ORDER BY unlocked_at DESC, unlocks.id DESC
      LIMIT $4`,

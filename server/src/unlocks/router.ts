@@ -24,7 +24,7 @@ export function createUnlocksRouter({ database }: Pick<Dependencies, 'database'>
     '/unlocks/seen',
     async (request: ApiRequest<'markUnlocksSeen'>, response: ApiResponse<'markUnlocksSeen'>) => {
       await markUnlocksSeen(database, response.locals.userId, request.body.unlockIds);
-      response.status(204).end();
+      response.sendStatus(204);
     },
   );
 
