@@ -1,4 +1,3 @@
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import {
   countRows,
@@ -8,6 +7,7 @@ import {
   findTablesContaining,
   PASSWORD,
 } from '../support/accounts.ts';
+import { requestAs, requestAsBackOffice, type SignedInUser } from '../support/client.ts';
 import {
   completeSignUp,
   EMAIL,
@@ -18,13 +18,13 @@ import {
 } from '../support/hosted-flow.ts';
 import { publishJob } from '../support/jobs.ts';
 import { sentMessages } from '../support/mailer.ts';
-import { app, backOfficeHeaders, runTasks, videoStorage } from '../support/server.ts';
+import { runTasks, videoStorage } from '../support/server.ts';
 import { retryTasks } from '../support/task-retries.ts';
 import { createUser } from '../support/users.ts';
 import { createUserWithAllData, listUserTables } from './support.ts';
 
-async function deleteAccount({ authHeaders }: { authHeaders: Record<string, string> }) {
-  await request(app).delete('/me').set(authHeaders).expect(204);
+async function deleteAccount(user: SignedInUser) {
+  await requestAs(user).delete('/me').expect(204);
 }
 
 describe('DELETE /me, before its task runs', () => {
@@ -60,10 +60,7 @@ describe('DELETE /me, before its task runs', () => {
 
     await deleteAccount(user);
 
-    const { body } = await request(app)
-      .get('/back-office/candidates')
-      .query({ companyId })
-      .set(backOfficeHeaders);
+    const { body } = await requestAsBackOffice().get('/back-office/candidates').query({ companyId });
     expect(body.items).toMatchObject([{ userId: otherUser.id }]);
   });
 });

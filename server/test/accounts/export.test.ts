@@ -1,11 +1,10 @@
-import request from 'supertest';
 import { expect, it } from 'vitest';
 import { createAccount } from '../support/accounts.ts';
-import { app } from '../support/server.ts';
+import { requestAs, type SignedInUser } from '../support/client.ts';
 import { createUserWithAllData, listUserTables } from './support.ts';
 
-function fetchExport({ authHeaders }: { authHeaders: Record<string, string> }) {
-  return request(app).get('/me/export').set(authHeaders).expect(200);
+function fetchExport(user: SignedInUser) {
+  return requestAs(user).get('/me/export').expect(200);
 }
 
 it('has rows from every table that has a user_id column', async () => {

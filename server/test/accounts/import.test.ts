@@ -12,6 +12,7 @@ import {
   findTablesContaining,
   PASSWORD,
 } from '../support/accounts.ts';
+import { requestAsBackOffice } from '../support/client.ts';
 import {
   completePasswordReset,
   EMAIL,
@@ -21,7 +22,7 @@ import {
   requestResetLink,
   submitSignIn,
 } from '../support/hosted-flow.ts';
-import { app, backOfficeHeaders, clock, database } from '../support/server.ts';
+import { app, clock, database } from '../support/server.ts';
 
 const WEB_PASSWORD = 'web-site password';
 const BCRYPT_HASH = hashBcrypt(WEB_PASSWORD, 4);
@@ -35,7 +36,7 @@ function importAccounts(overridesList: Partial<Schemas['AccountInput']>[]) {
     passwordChangedAt: '2020-01-01T00:00:00.123456Z',
     ...overrides,
   }));
-  return request(app).put('/back-office/accounts').set(backOfficeHeaders).send({ items });
+  return requestAsBackOffice().put('/back-office/accounts').send({ items });
 }
 
 async function importAccount(overrides: Partial<Schemas['AccountInput']> = {}) {
@@ -66,10 +67,20 @@ describe('a new web-site account', () => {
     expect((await submitSignIn({ password: 'short' })).status).toBe(302);
   });
 
-  it('is rehashed to argon2id at first sign-in, which a repeated import does not undo', async () => {
+  it('keeps its new hash when the import is repeated', async () => {
     await importAccount();
     await submitSignIn({ password: WEB_PASSWORD });
+    const expectedCredentials = await findCredentials(database, EMAIL);
+
     await importAccount();
+
+    expect(await findCredentials(database, EMAIL)).toEqual(expectedCredentials);
+  });
+
+  it('is rehashed to argon2id at first sign-in', async () => {
+    await importAccount();
+
+    await submitSignIn({ password: WEB_PASSWORD });
 
     expect((await findCredentials(database, EMAIL))?.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
     expect((await submitSignIn({ password: WEB_PASSWORD })).status).toBe(302);
@@ -134,7 +145,7 @@ describe('a repeated import', () => {
     expect(await findAccount(database, id)).toMatchObject({ email: 'new@example.com' });
   });
 
-  it('voids links that were sent to the previous address', async () => {
+  it('invalidates links that were sent to the previous address', async () => {
     await importAccount();
     const { path } = await requestResetLink();
 

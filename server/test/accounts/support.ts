@@ -1,8 +1,8 @@
-import request from 'supertest';
+import { requestAs, requestAsBackOffice } from '../support/client.ts';
 import { requestResetLink, submitSignIn } from '../support/hosted-flow.ts';
 import { publishBlogPost } from '../support/insights.ts';
 import { publishJobs } from '../support/jobs.ts';
-import { app, backOfficeHeaders, database } from '../support/server.ts';
+import { database } from '../support/server.ts';
 import { createUser } from '../support/users.ts';
 
 export async function listUserTables() {
@@ -16,7 +16,7 @@ export async function listUserTables() {
 /** Creates a user who has a stored file, and a row in every table that has a user_id column. */
 export async function createUserWithAllData() {
   const user = await createUser();
-  const client = request.agent(app).set(user.authHeaders);
+  const client = requestAs(user);
   const [job] = await publishJobs([
     { title: 'Risk Analyst', companyId: 'northbank' },
     { companyId: 'employer' },
@@ -41,10 +41,7 @@ export async function createUserWithAllData() {
     .type('application/octet-stream')
     .set('Upload-Offset', '0')
     .send(Buffer.alloc(50));
-  await request(app)
-    .post('/back-office/unlocks')
-    .set(backOfficeHeaders)
-    .send({ userId: user.id, companyId: 'northbank' });
+  await requestAsBackOffice().post('/back-office/unlocks').send({ userId: user.id, companyId: 'northbank' });
   await submitSignIn({ email: user.email });
   await requestResetLink(user.email);
   return user;

@@ -1,6 +1,4 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import request from 'supertest';
 import { afterAll } from 'vitest';
 import { createApiClient } from '../../dev/api-client.ts';
@@ -10,13 +8,11 @@ import type { Faults } from '../../dev/stand-ins/faults.ts';
 import { createPrintingMailer } from '../../dev/stand-ins/printing-mailer.ts';
 import { createPushRelay } from '../../dev/stand-ins/push-relay.ts';
 import { createApp } from '../../src/app.ts';
+import type { SignedInUser } from '../support/client.ts';
+import { getServerUrl } from '../support/loopback.ts';
 import { app, dependencies } from '../support/server.ts';
 
 export const PREVIEW_ORIGIN = 'http://localhost:8081';
-
-export function getServerUrl(server: Server) {
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-}
 
 export const devDependencies: DevDependencies = {
   ...dependencies,
@@ -32,6 +28,6 @@ await once(devApp, 'listening');
 
 afterAll(() => void devApp.close());
 
-export function setFaults(user: { authHeaders: Record<string, string> }, faults: Faults) {
+export function setFaults(user: SignedInUser, faults: Faults) {
   return request(devApp).post('/dev/me/faults').set(user.authHeaders).send(faults).expect(200);
 }

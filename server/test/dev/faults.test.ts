@@ -1,8 +1,9 @@
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createAccount } from '../support/accounts.ts';
+import { getServerUrl } from '../support/loopback.ts';
 import { createUser } from '../support/users.ts';
-import { devApp, getServerUrl, setFaults } from './dev-app.ts';
+import { devApp, setFaults } from './dev-app.ts';
 
 async function getStatus(path: string, accessToken: string) {
   const response = await request(devApp).get(path).auth(accessToken, { type: 'bearer' });

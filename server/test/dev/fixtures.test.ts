@@ -1,13 +1,13 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { cities, roleGroups } from '../../dev/fixtures/data-files.ts';
 import { type Fixtures, loadFixtures } from '../../dev/fixtures/load-fixtures.ts';
 import { seedDatabase } from '../../dev/seed.ts';
+import { requestAs } from '../support/client.ts';
+import { getServerUrl } from '../support/loopback.ts';
 import { app, dependencies } from '../support/server.ts';
 import { createUser } from '../support/users.ts';
-import { getServerUrl } from './dev-app.ts';
 
 const NOW = new Date('2027-03-31T12:00:00Z');
 const TODAY = '2027-03-31';
@@ -211,7 +211,7 @@ describe('published fixtures', () => {
 
     for (const label of MAJOR_CITIES) {
       const user = await createUser({ topics: ['law', 'sales', 'education'], location: { label } });
-      const response = await request(app).get('/deck').set(user.authHeaders);
+      const response = await requestAs(user).get('/deck');
 
       const expectedCard = { itemType: 'job', item: { location: expect.stringContaining(label) } };
       expect(response.body.cards.slice(0, 8)).toMatchObject(Array(8).fill(expectedCard));
@@ -222,7 +222,7 @@ describe('published fixtures', () => {
     await seedDatabase(dependencies, getServerUrl(app));
     const user = await createUser();
 
-    const response = await request(app).get('/insights?q=negotiation').set(user.authHeaders);
+    const response = await requestAs(user).get('/insights?q=negotiation');
 
     const itemTypes = response.body.items.map((item: { itemType: string }) => item.itemType);
     expect(new Set(itemTypes)).toEqual(new Set(['interview', 'blog', 'news']));

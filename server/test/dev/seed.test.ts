@@ -7,8 +7,8 @@ import { DAY_MS } from '../../src/clock.ts';
 import { createAccount } from '../support/accounts.ts';
 import { publishNewsArticle } from '../support/insights.ts';
 import { publishJob } from '../support/jobs.ts';
+import { getServerUrl } from '../support/loopback.ts';
 import { app, clock, database, dependencies } from '../support/server.ts';
-import { getServerUrl } from './dev-app.ts';
 
 const apiUrl = getServerUrl(app);
 const authHeaders = { Authorization: `Bearer ${TEST_LOGINS.onboarded.accessToken}` };

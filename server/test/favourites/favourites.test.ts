@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api/types.ts';
 import { DAY_MS, HOUR_MS } from '../../src/clock.ts';
 import { createAccount } from '../support/accounts.ts';
-import { requestAs } from '../support/client.ts';
+import { requestAs, type SignedInUser } from '../support/client.ts';
 import { getTimeAgo, START_TIME } from '../support/clock.ts';
 import { publishJob, publishJobs } from '../support/jobs.ts';
 import { clock, database } from '../support/server.ts';
@@ -18,9 +18,7 @@ async function createAccountWithFavourites(favouriteCount: number) {
   return { ...account, jobIds };
 }
 
-async function listFavourites(account: {
-  authHeaders: Record<string, string>;
-}): Promise<Schemas['Favourite'][]> {
+async function listFavourites(account: SignedInUser): Promise<Schemas['Favourite'][]> {
   return (await requestAs(account).get('/favourites').expect(200)).body.items;
 }
 

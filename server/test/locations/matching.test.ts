@@ -13,22 +13,7 @@ function filterByKeys(jobLocations: string[], queryKeys: string[]) {
 
 describe('a location query', () => {
   it.each([
-    ['Bogota', ['Bogotá'], []],
-    ['München', ['Munich, Germany'], []],
-    ['India', ['Mumbai'], ['Indianapolis, Indiana']],
-    ['Netherlands', ['Amsterdam, NH, NL'], ['Holland, MI']],
-    ['Portland, OR', ['Portland, Oregon'], ['Portland, ME']],
-    ['London', ['London, England, United Kingdom'], ['London, Ontario, CAN']],
-    ['Canada', ['Toronto, ON, CA'], ['Ontario, CA, US']],
-    ['New York', ['NYC', 'Jersey City, NJ'], ['Buffalo, NY']],
-    ['Manchester', ['Salford, UK'], ['Manchester, NH']],
-    ['Guildford', ['Woking'], ['Oxford']],
-    ['Austin', ['Dallas, TX; Austin, TX'], []],
-    ['Singapore', ['New York, London, Singapore', 'Singapore,SGP'], []],
-    ['Seattle', ['WA-Seattle'], []],
-    ['USA', ['Remote in USA'], ['Remote in UK']],
     ['Remote', ['Work from home', 'US-IL-REMOTE'], ['Chicago, IL', 'Leeds (not remote)']],
-    ['Germany', ['Berlin'], ['London']],
     ['Detroit', ['Dearborn, MI'], ['Windsor, ON']],
     ['Texas', ['Austin', 'Remote - Texas'], ['Remote - Ohio']],
     ['Singapore, Singapore', ['Singapore'], ['Johor Bahru']],

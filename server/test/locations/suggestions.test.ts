@@ -5,6 +5,7 @@ import type { Schemas } from '../../src/api/types.ts';
 import { parseLocation } from '../../src/locations/parse-location.ts';
 import { suggestLocations } from '../../src/locations/suggestions.ts';
 import { createAccount } from '../support/accounts.ts';
+import { requestAs } from '../support/client.ts';
 import { app, dependencies } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 
@@ -81,7 +82,7 @@ describe('GET /locations?lat=&lng=', () => {
   it('returns 400 for lat without lng', async () => {
     const account = await createAccount();
 
-    const response = await request(app).get('/locations?lat=51.5').set(account.authHeaders);
+    const response = await requestAs(account).get('/locations?lat=51.5');
 
     expect(response.body).toMatchObject({ status: 400, detail: expect.stringContaining('lng') });
   });

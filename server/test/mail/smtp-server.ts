@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { createServer, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from '../support/loopback.ts';
 
 /** Starts a loopback SMTP server. `replies` overrides the reply to a command; null sends none. */
 export async function startSmtpServer(replies: Record<string, string | null> = {}) {
@@ -26,12 +26,12 @@ export async function startSmtpServer(replies: Record<string, string | null> = {
         const reply = replies[line.split(' ')[0]];
         if (reply !== null) socket.write(`${reply ?? defaultReply}\r\n`);
       });
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  });
+  const port = await listenOnLoopback(server);
 
   onTestFinished(() => {
     for (const socket of sockets) socket.destroy();
     server.close();
   });
-  return { url: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`, commands, messageLines };
+  return { url: `smtp://127.0.0.1:${port}`, commands, messageLines };
 }

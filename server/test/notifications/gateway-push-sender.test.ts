@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
 import { createGatewayPushSender } from '../../src/notifications/gateway-push-sender.ts';
@@ -8,6 +6,7 @@ import {
   UnregisteredPushTokenError,
   type AddressedPushMessage,
 } from '../../src/notifications/push-sender.ts';
+import { listenOnLoopback } from '../support/loopback.ts';
 
 const MESSAGE: AddressedPushMessage = {
   token: 'device-token',
@@ -18,10 +17,9 @@ const MESSAGE: AddressedPushMessage = {
 };
 
 async function startGateway(handleRequest: RequestListener) {
-  const server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const server = createServer(handleRequest);
   onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}/push`;
+  return `http://127.0.0.1:${await listenOnLoopback(server)}/push`;
 }
 
 it('posts the message as JSON', async () => {

@@ -9,6 +9,7 @@ import {
 } from '../../src/notifications/push-sender.ts';
 import { enqueuePushMessage } from '../../src/notifications/service.ts';
 import { createAccount, createSession } from '../support/accounts.ts';
+import { requestAs } from '../support/client.ts';
 import { pushSender, sentPushMessages } from '../support/push-sender.ts';
 import { app, clock, database, dependencies, runTasks } from '../support/server.ts';
 import { retryTasks } from '../support/task-retries.ts';
@@ -86,7 +87,7 @@ describe('push tokens', () => {
   it('removes the token on request', async () => {
     const account = await createAccountWithToken();
 
-    await request(app).delete('/me/push-token').set(account.authHeaders).expect(204);
+    await requestAs(account).delete('/me/push-token').expect(204);
 
     expect(await deliverMessage(account.id)).toEqual([]);
   });
@@ -103,9 +104,8 @@ describe('push tokens', () => {
 describe('notification preferences', () => {
   async function createAccountWithoutJobAlerts() {
     const account = await createAccountWithToken();
-    await request(app)
+    await requestAs(account)
       .put('/me/notification-preferences')
-      .set(account.authHeaders)
       .send({ isUnlockAlertEnabled: true, isJobAlertEnabled: false })
       .expect(200);
     return account;
@@ -114,7 +114,7 @@ describe('notification preferences', () => {
   it('starts with every alert enabled', async () => {
     const account = await createAccount();
 
-    const response = await request(app).get('/me/notification-preferences').set(account.authHeaders);
+    const response = await requestAs(account).get('/me/notification-preferences');
 
     expect(response.body).toEqual({ isUnlockAlertEnabled: true, isJobAlertEnabled: true });
   });

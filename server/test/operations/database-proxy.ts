@@ -1,8 +1,8 @@
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from '../support/loopback.ts';
 import { database, databaseUrl } from '../support/server.ts';
-import { listenOnLoopback } from './server-process.ts';
 
 const APPLICATION_NAME = 'proxied-server';
 

@@ -1,22 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo, type Server } from 'node:net';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import request from 'supertest';
 import { afterAll, onTestFinished, vi } from 'vitest';
+import { listenOnLoopback } from '../support/loopback.ts';
 import { databaseUrl, dependencies } from '../support/server.ts';
 
 export const WAIT_OPTIONS = { timeout: 45_000, interval: 100 };
 
 const mediaDirectory = await mkdtemp(join(tmpdir(), 'graddeck-media-'));
 afterAll(() => rm(mediaDirectory, { recursive: true }));
-
-export async function listenOnLoopback(server: Server, port = 0) {
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  return (server.address() as AddressInfo).port;
-}
 
 async function findFreePort() {
   const server = createServer();

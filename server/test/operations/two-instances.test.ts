@@ -6,9 +6,10 @@ import { countRows } from '../support/accounts.ts';
 import { requestAs } from '../support/client.ts';
 import { FULL_DECK_COUNTS, publishContent } from '../support/deck.ts';
 import { publishJob } from '../support/jobs.ts';
+import { listenOnLoopback } from '../support/loopback.ts';
 import { clock, database } from '../support/server.ts';
 import { createUser, registerPushToken } from '../support/users.ts';
-import { listenOnLoopback, startServerProcess, WAIT_OPTIONS } from './server-process.ts';
+import { startServerProcess, WAIT_OPTIONS } from './server-process.ts';
 
 /** Returns one user's clients for two instances. The instances use the system clock. */
 async function startInstances(environment?: Record<string, string>) {

@@ -88,7 +88,7 @@ describe('Reset password', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
   });
 
-  it('voids earlier links', async () => {
+  it('invalidates earlier links', async () => {
     await createAccount({ email: EMAIL });
     const earlierLink = await requestResetLink();
 

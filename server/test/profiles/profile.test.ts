@@ -1,23 +1,22 @@
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api/types.ts';
 import { createAccount } from '../support/accounts.ts';
+import { requestAs, type SignedInUser } from '../support/client.ts';
+import { getDeck } from '../support/deck.ts';
 import { publishJob } from '../support/jobs.ts';
-import { app, clock } from '../support/server.ts';
-import { buildProfileInput, createUser, type TestUser } from '../support/users.ts';
-
-type SignedInUser = Pick<TestUser, 'authHeaders'>;
+import { clock } from '../support/server.ts';
+import { buildProfileInput, createUser } from '../support/users.ts';
 
 function putProfile(user: SignedInUser, overrides: Partial<Schemas['ProfileInput']> = {}) {
-  return request(app).put('/me/profile').set(user.authHeaders).send(buildProfileInput(overrides));
+  return requestAs(user).put('/me/profile').send(buildProfileInput(overrides));
 }
 
 async function getProfile(user: SignedInUser) {
-  return (await request(app).get('/me/profile').set(user.authHeaders)).body;
+  return (await requestAs(user).get('/me/profile')).body;
 }
 
 async function getCards(user: SignedInUser) {
-  return (await request(app).get('/deck').set(user.authHeaders).expect(200)).body.cards;
+  return (await getDeck(user)).cards;
 }
 
 describe('GET /me/profile', () => {
@@ -114,7 +113,7 @@ describe('PUT /me/profile', () => {
 
 describe('PUT /me/time-zone', () => {
   const putTimeZone = (user: SignedInUser, timeZone: string) =>
-    request(app).put('/me/time-zone').set(user.authHeaders).send({ timeZone });
+    requestAs(user).put('/me/time-zone').send({ timeZone });
 
   it('changes only the time zone', async () => {
     const user = await createUser();
@@ -141,10 +140,7 @@ describe('PUT /me/visibility', () => {
   it('changes only the visibility', async () => {
     const user = await createUser();
 
-    const response = await request(app)
-      .put('/me/visibility')
-      .set(user.authHeaders)
-      .send({ isVisibleToRecruiters: false });
+    const response = await requestAs(user).put('/me/visibility').send({ isVisibleToRecruiters: false });
 
     expect(response.body).toEqual({ ...user.profile, isVisibleToRecruiters: false });
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import request from 'supertest';
 import type { Schemas } from '../../src/api/types.ts';
-import { app, backOfficeHeaders, clock } from './server.ts';
+import { requestAsBackOffice } from './client.ts';
+import { clock } from './server.ts';
 
 function buildCommonFields() {
   return { id: randomUUID(), topics: ['finance'], publishedAt: clock.getNow().toISOString() };
@@ -44,7 +44,7 @@ export async function publishInsights<Item>(
   collection: 'interviews' | 'blog-posts' | 'news-articles',
   items: Item[],
 ) {
-  await request(app).put(`/back-office/${collection}`).set(backOfficeHeaders).send({ items }).expect(200);
+  await requestAsBackOffice().put(`/back-office/${collection}`).send({ items }).expect(200);
   return items;
 }
 
@@ -61,5 +61,5 @@ export async function publishNewsArticle(overrides?: Partial<Schemas['NewsArticl
 }
 
 export async function withdrawBlogPost(postId: string) {
-  await request(app).delete(`/back-office/blog-posts/${postId}`).set(backOfficeHeaders).expect(204);
+  await requestAsBackOffice().delete(`/back-office/blog-posts/${postId}`).expect(204);
 }

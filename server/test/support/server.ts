@@ -5,6 +5,7 @@ import { afterAll, beforeEach, inject } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, generateDatabaseUrl } from '../../dev/databases.ts';
 import { createMemoryVideoStorage } from '../../dev/memory-video-storage.ts';
 import { createApp } from '../../src/app.ts';
+import { APP_REDIRECT_URI } from '../../src/auth/oauth-server.ts';
 import { createPool } from '../../src/database/pool.ts';
 import { createTaskLogger, enqueueTask } from '../../src/database/task-queue.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
@@ -37,7 +38,7 @@ export const dependencies: Dependencies = {
   pushSender,
   videoStorage,
   publicUrl: 'http://127.0.0.1:3000',
-  redirectUris: ['com.graddeck.app://auth/callback'],
+  redirectUris: [APP_REDIRECT_URI],
   backOfficeApiKey: 'test-back-office-key',
   signingSecret: 'test-signing-secret',
   trustedProxyCount: 0,

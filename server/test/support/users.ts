@@ -1,8 +1,8 @@
-import request from 'supertest';
 import type { Schemas } from '../../src/api/types.ts';
 import { getProfile, upsertProfile } from '../../src/profiles/repository.ts';
 import { createAccount } from './accounts.ts';
-import { app, clock, database } from './server.ts';
+import { requestAs, type SignedInUser } from './client.ts';
+import { clock, database } from './server.ts';
 
 export function buildProfileInput(overrides: Partial<Schemas['ProfileInput']> = {}): Schemas['ProfileInput'] {
   return {
@@ -25,6 +25,6 @@ export async function createUser(profileOverrides: Partial<Schemas['ProfileInput
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
-export async function registerPushToken({ authHeaders }: Pick<TestUser, 'authHeaders'>, token: string) {
-  await request(app).put('/me/push-token').set(authHeaders).send({ token, platform: 'ios' }).expect(200);
+export async function registerPushToken(user: SignedInUser, token: string) {
+  await requestAs(user).put('/me/push-token').send({ token, platform: 'ios' }).expect(200);
 }

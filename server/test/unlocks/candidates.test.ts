@@ -1,7 +1,6 @@
-import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAccount } from '../support/accounts.ts';
-import { app, backOfficeHeaders } from '../support/server.ts';
+import { requestAs, requestAsBackOffice } from '../support/client.ts';
 import { buildProfileInput, createUser, type TestUser } from '../support/users.ts';
 import { getSignedUrl, uploadReadyVideo } from '../support/videos.ts';
 import { postUnlock, publishCompanies } from './requests.ts';
@@ -9,23 +8,16 @@ import { postUnlock, publishCompanies } from './requests.ts';
 beforeEach(() => publishCompanies(['A', 'B']));
 
 async function listCandidates(companyId: string, cursor?: string) {
-  return (
-    await request(app)
-      .get('/back-office/candidates')
-      .query({ companyId, cursor })
-      .set(backOfficeHeaders)
-      .expect(200)
-  ).body;
+  return (await requestAsBackOffice().get('/back-office/candidates').query({ companyId, cursor }).expect(200))
+    .body;
 }
 
 async function getCandidate(userId: string, companyId: string) {
-  return (
-    await request(app).get(`/back-office/candidates/${userId}`).query({ companyId }).set(backOfficeHeaders)
-  ).body;
+  return (await requestAsBackOffice().get(`/back-office/candidates/${userId}`).query({ companyId })).body;
 }
 
 function hideCompany(user: TestUser) {
-  return request(app).put('/hidden-companies/A').set(user.authHeaders);
+  return requestAs(user).put('/hidden-companies/A');
 }
 
 describe('GET /back-office/candidates', () => {
@@ -82,7 +74,7 @@ describe('GET /back-office/candidates/:userId', () => {
 
   it('omits an unconfirmed e-mail address', async () => {
     const account = await createAccount({ isEmailConfirmed: false });
-    await request(app).put('/me/profile').set(account.authHeaders).send(buildProfileInput());
+    await requestAs(account).put('/me/profile').send(buildProfileInput());
     await postUnlock(account.id, 'A');
 
     const { userId, email } = await getCandidate(account.id, 'A');
@@ -104,11 +96,10 @@ describe('GET /back-office/candidates/:userId', () => {
 describe.each([
   [
     'switched visibility off',
-    (user: TestUser) =>
-      request(app).put('/me/visibility').set(user.authHeaders).send({ isVisibleToRecruiters: false }),
+    (user: TestUser) => requestAs(user).put('/me/visibility').send({ isVisibleToRecruiters: false }),
   ],
   ['hidden the company', hideCompany],
-  ['deleted the account', (user: TestUser) => request(app).delete('/me').set(user.authHeaders)],
+  ['deleted the account', (user: TestUser) => requestAs(user).delete('/me')],
 ])('a user who has %s', (_description, withdrawProfile) => {
   it('is not listed', async () => {
     await withdrawProfile(await createUser());

@@ -1,8 +1,8 @@
-import request from 'supertest';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import type { Schemas } from '../../src/api/types.ts';
+import { requestAs } from '../support/client.ts';
 import { sentPushMessages } from '../support/push-sender.ts';
-import { app, clock, database, runTasks } from '../support/server.ts';
+import { clock, database, runTasks } from '../support/server.ts';
 import { createUser, registerPushToken, type TestUser } from '../support/users.ts';
 import { postUnlock, publishCompanies } from './requests.ts';
 
@@ -15,11 +15,11 @@ beforeEach(async () => {
 });
 
 async function listUnlocks(viewer: TestUser, cursor?: string | null): Promise<Schemas['UnlockPage']> {
-  return (await request(app).get('/unlocks').query({ cursor }).set(viewer.authHeaders).expect(200)).body;
+  return (await requestAs(viewer).get('/unlocks').query({ cursor }).expect(200)).body;
 }
 
 function markSeen(viewer: TestUser, unlockIds: string[]) {
-  return request(app).post('/unlocks/seen').set(viewer.authHeaders).send({ unlockIds }).expect(204);
+  return requestAs(viewer).post('/unlocks/seen').send({ unlockIds }).expect(204);
 }
 
 describe('POST /back-office/unlocks', () => {

@@ -1,8 +1,8 @@
-import request from 'supertest';
 import { beforeEach, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api/types.ts';
 import { HOUR_MS } from '../../src/clock.ts';
-import { app, clock } from '../support/server.ts';
+import { requestAs } from '../support/client.ts';
+import { clock } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 import { getSignedUrl, uploadReadyVideo } from '../support/videos.ts';
 
@@ -58,7 +58,7 @@ it('returns 403 after an hour', async () => {
 });
 
 it('returns 404 as soon as the account is deleted', async () => {
-  await request(app).delete('/me').set(user.authHeaders);
+  await requestAs(user).delete('/me');
 
   expect((await getSignedUrl(video.playbackUrl)).status).toBe(404);
 });

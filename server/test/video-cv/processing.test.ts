@@ -1,7 +1,7 @@
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { app, runTasks, videoStorage } from '../support/server.ts';
+import { requestAs } from '../support/client.ts';
+import { runTasks, videoStorage } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 import {
   getSignedUrl,
@@ -38,7 +38,7 @@ function openMp4(content: Buffer) {
 }
 
 async function getProfileVideoId() {
-  return (await request(app).get('/me/profile').set(user.authHeaders)).body.videoCvId;
+  return (await requestAs(user).get('/me/profile')).body.videoCvId;
 }
 
 describe('remuxing', () => {
@@ -161,7 +161,7 @@ describe('DELETE /video-cv/:id', () => {
   it('removes the video and its file', async () => {
     const video = await uploadReadyVideo(user);
 
-    await request(app).delete(`/video-cv/${video.id}`).set(user.authHeaders).expect(204);
+    await requestAs(user).delete(`/video-cv/${video.id}`).expect(204);
     await runTasks();
 
     expect(await getProfileVideoId()).toBeNull();

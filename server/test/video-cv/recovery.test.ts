@@ -1,11 +1,10 @@
 import { Readable } from 'node:stream';
-import request from 'supertest';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_PROCESSING_ATTEMPT_COUNT, processVideoCv } from '../../src/video-cv/processing-service.ts';
 import { createVideoCvTasks, PROCESSING_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from '../../src/video-cv/tasks.ts';
 import { generateStorageKey } from '../../src/video-cv/video-storage.ts';
+import { requestAs } from '../support/client.ts';
 import {
-  app,
   clock,
   database,
   dependencies,
@@ -80,7 +79,7 @@ describe('storage faults', () => {
 describe('during processing', () => {
   it('leaves no file when the account is deleted', async () => {
     await processWithInterruption(await uploadVideo(user), async () => {
-      await request(app).delete('/me').set(user.authHeaders);
+      await requestAs(user).delete('/me');
       await runTasks();
     });
 
@@ -91,7 +90,7 @@ describe('during processing', () => {
     const oldVideo = await uploadReadyVideo(user);
     const id = await uploadVideo(user);
 
-    await processWithInterruption(id, () => request(app).delete(`/video-cv/${id}`).set(user.authHeaders));
+    await processWithInterruption(id, () => requestAs(user).delete(`/video-cv/${id}`));
 
     expect(await listVideos(user)).toEqual([oldVideo]);
   });

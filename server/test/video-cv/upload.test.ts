@@ -1,7 +1,5 @@
 import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import request from 'supertest';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { RATE_LIMITS } from '../../src/rate-limits/limiter.ts';
 import {
@@ -9,6 +7,8 @@ import {
   MAX_CHUNK_COUNT,
   MAX_OPEN_UPLOAD_COUNT,
 } from '../../src/video-cv/upload-service.ts';
+import { requestAs } from '../support/client.ts';
+import { getPort } from '../support/loopback.ts';
 import { app, database, dependencies, runTasks, videoStorage } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 import {
@@ -30,7 +30,7 @@ beforeEach(async () => {
 afterEach(() => vi.restoreAllMocks());
 
 function postUpload(sizeBytes: number) {
-  return request(app).post('/video-cv').set(user.authHeaders).send({ sizeBytes, durationSec: 60 });
+  return requestAs(user).post('/video-cv').send({ sizeBytes, durationSec: 60 });
 }
 
 /** Sends half of a 100-byte chunk at offset 0, and returns once the server is writing it. */
@@ -38,7 +38,7 @@ async function startSlowChunk(id: string) {
   const writeFile = vi.spyOn(videoStorage, 'writeFile');
   const chunkRequest = createHttpRequest({
     host: '127.0.0.1',
-    port: (app.address() as AddressInfo).port,
+    port: getPort(app),
     method: 'PUT',
     path: `/video-cv/${id}/chunk`,
     headers: {
@@ -175,7 +175,7 @@ describe('PUT /video-cv/:id/chunk', () => {
   it('leaves no file when the account is deleted while a chunk arrives', async () => {
     const slowChunk = await startSlowChunk(await startUpload(user));
 
-    await request(app).delete('/me').set(user.authHeaders);
+    await requestAs(user).delete('/me');
     await runTasks();
     await slowChunk.finish();
 
@@ -199,8 +199,8 @@ describe('POST /video-cv/:id/complete', () => {
 });
 
 it.each([
-  ['read', (other: TestUser, id: string) => request(app).get(`/video-cv/${id}`).set(other.authHeaders)],
-  ['delete', (other: TestUser, id: string) => request(app).delete(`/video-cv/${id}`).set(other.authHeaders)],
+  ['read', (other: TestUser, id: string) => requestAs(other).get(`/video-cv/${id}`)],
+  ['delete', (other: TestUser, id: string) => requestAs(other).delete(`/video-cv/${id}`)],
   ['append to', (other: TestUser, id: string) => putChunk(other, id, 0, RECORDING)],
   ['complete', postCompletion],
 ])("returns 404 for a request to %s another user's video", async (_action, sendRequest) => {
