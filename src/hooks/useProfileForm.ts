@@ -78,6 +78,6 @@ export function useProfileForm(profile?: Profile): ProfileForm {
     form,
     submit,
     isSaving: isLoading,
-    saveErrorMessage: error && `We couldn't save your profile. ${getErrorMessage(error)}`,
+    saveErrorMessage: error && `We couldn’t save your profile. ${getErrorMessage(error)}`,
   };
 }

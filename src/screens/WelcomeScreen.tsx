@@ -1,17 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Screen, Text } from '../components/ui';
 import { WelcomeHero } from '../components/welcome/WelcomeHero';
 import { WelcomeMessage } from '../components/welcome/WelcomeMessage';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useHasSessionExpired } from '../hooks/useSession';
 import { useSignIn } from '../hooks/useSignIn';
-import { COMPACT_WINDOW_HEIGHT, spacing } from '../theme';
+import { spacing } from '../theme';
 
 export function WelcomeScreen(): ReactElement {
   const { signIn, pendingPrompt, errorMessage } = useSignIn();
   const hasSessionExpired = useHasSessionExpired();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactLayout();
 
   return (
     <Screen hasTopInset={false}>

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { COMPACT_WINDOW_HEIGHT, spacing } from '../../theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { spacing } from '../../theme';
 import { FormScrollView, Text } from '../ui';
 
 interface OnboardingStepProps {
@@ -17,7 +18,7 @@ export function OnboardingStep({
   bottomOffset,
   children,
 }: PropsWithChildren<OnboardingStepProps>): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactLayout();
   useAnnouncement(title);
 
   return (

@@ -10,7 +10,7 @@ import { validateLocation } from './profileValidation';
 
 const FAILURE_MESSAGES = {
   denied: 'Location access is off. Type a city or country instead.',
-  failed: "We couldn't find your location. Type a city or country instead.",
+  failed: 'We couldn’t find your location. Type a city or country instead.',
 };
 
 /** Give the enclosing FormScrollView `SUGGESTIONS_BOTTOM_OFFSET` as its `bottomOffset`. */

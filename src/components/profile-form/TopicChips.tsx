@@ -21,7 +21,7 @@ export function TopicChips({ selectedIds, isAtLimit, onChange }: TopicChipsProps
   const topics = topicsQuery.data;
 
   if (!topics && hasQueryFailed(topicsQuery)) {
-    return <RetryBanner message="We couldn't load the topics" onRetry={topicsQuery.refetch} />;
+    return <RetryBanner message="We couldn’t load the topics" onRetry={topicsQuery.refetch} />;
   }
 
   if (!topics) {

@@ -41,5 +41,5 @@ export const SEEKING_STATUSES: { [Status in SeekingStatus]: Required<RadioOption
 export const RECRUITER_VISIBILITY = {
   label: 'Let recruiters unlock my profile',
   description:
-    "A company that unlocks it sees your name, email address, full profile and video CV. You'll always see who did.",
+    'A company that unlocks it sees your name, email address, full profile and video CV. You’ll always see who did.',
 };

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { COMPACT_WINDOW_HEIGHT, radii, tones, type Tone } from '../../theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { radii, tones, type Tone } from '../../theme';
 import { ArtTile } from './ArtTile';
 import type { IconName } from './Icon';
 
@@ -18,7 +19,7 @@ export function Illustration({
   tone = 'accent',
 }: IllustrationProps): ReactElement {
   const { colors } = useTheme();
-  const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 104 : 168;
+  const size = useIsCompactLayout() ? 104 : 168;
   const { foreground, background } = tones[tone];
 
   return (

@@ -19,7 +19,7 @@ export function NextPageFooter({ isLoading, hasError, onRetry }: NextPageFooterP
     );
   }
 
-  return hasError ? <RetryBanner message="We couldn't load more" onRetry={onRetry} /> : null;
+  return hasError ? <RetryBanner message="We couldn’t load more" onRetry={onRetry} /> : null;
 }
 
 const styles = StyleSheet.create({
