@@ -1,6 +1,6 @@
 import type { AuthorizationGrant } from '../services/api/oauth';
 import { dismissToast } from '../services/toast';
-import { baseApi } from './api/baseApi';
+import { resetQueries } from './resetQueries';
 import { sessionExpired, signedIn, signedOut, userDataCleared } from './sessionSlice';
 import type { AppThunk } from './types';
 
@@ -22,7 +22,7 @@ export function startSession(grant: AuthorizationGrant): AppThunk<Promise<void>>
   return async (dispatch, getState, { apiClient }) => {
     const userId = await apiClient.startSession(grant);
     if (userId !== getState().session.userId) dispatch(userDataCleared());
-    dispatch(baseApi.util.resetApiState());
+    dispatch(resetQueries());
     dispatch(signedIn(userId));
   };
 }
@@ -40,7 +40,7 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient, services }) => {
     dispatch(signedOut());
     dispatch(userDataCleared());
-    dispatch(baseApi.util.resetApiState());
+    dispatch(resetQueries());
     dismissToast();
     await Promise.all([apiClient.endSession(), services.reminderScheduler.cancelAllReminders()]);
   };

@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from 'axios';
+
 import type { Tokens } from '../tokenStorage';
 import type { HttpClient } from './httpClient';
 import type { TokenResponse } from './types';
@@ -10,8 +12,14 @@ export interface AuthorizationGrant {
   redirectUri: string;
 }
 
-function postForm<Body>(httpClient: HttpClient, url: string, fields: Record<string, string>): Promise<Body> {
+function postForm<Body>(
+  httpClient: HttpClient,
+  url: string,
+  fields: Record<string, string>,
+  config?: AxiosRequestConfig,
+): Promise<Body> {
   return httpClient.sendRequest({
+    ...config,
     method: 'POST',
     url,
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
@@ -44,5 +52,7 @@ export function refreshTokens(httpClient: HttpClient, refreshToken: string): Pro
 }
 
 export function revokeSession(httpClient: HttpClient, refreshToken: string): Promise<void> {
-  return postForm(httpClient, '/auth/revoke', { token: refreshToken });
+  // RFC 7009 answers 200 with an empty body, which parseResponse would attribute to an intermediary.
+  const transformResponse = (bodyText: string): string => bodyText || '{}';
+  return postForm(httpClient, '/auth/revoke', { token: refreshToken }, { transformResponse });
 }

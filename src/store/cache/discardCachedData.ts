@@ -1,5 +1,5 @@
-import { baseApi } from '../api/baseApi';
 import { selectIsOnline } from '../deviceStatus';
+import { resetQueries } from '../resetQueries';
 import type { AppThunk } from '../types';
 import { cacheDiscarded } from './createCacheSlice';
 
@@ -8,6 +8,6 @@ export function discardCachedData(): AppThunk {
   return (dispatch, getState) => {
     if (!selectIsOnline(getState())) return;
     dispatch(cacheDiscarded());
-    dispatch(baseApi.util.resetApiState());
+    dispatch(resetQueries());
   };
 }
