@@ -26,7 +26,7 @@ function getNotificationTarget({ data }: PushMessage): NotificationTarget | unde
     case 'job_alert':
       return { tapAction: CommonActions.navigate('JobAlerts'), staleTags: ['JobAlerts'] };
     case 'daily_deck':
-      return { tapAction: createTabAction({ screen: 'Deck' }), staleTags: [] };
+      return { tapAction: createTabAction({ screen: 'Deck', params: { segment: 'deck' } }), staleTags: [] };
     case 'deadline':
       return {
         tapAction: createTabAction({ screen: 'Saved', params: { segment: 'jobs', isClosingSoon: true } }),

@@ -11,7 +11,7 @@ import type {
 } from '../services/api/types';
 
 export type TabParamList = {
-  Deck: undefined;
+  Deck: { segment?: 'deck' | 'feed' } | undefined;
   Jobs: undefined;
   Insights: undefined;
   Saved: { segment?: 'jobs' | 'applications' | 'insights'; isClosingSoon?: boolean } | undefined;

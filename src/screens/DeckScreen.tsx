@@ -1,26 +1,26 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DeckProgress } from '../components/deck/DeckProgress';
 import { DeckStack } from '../components/deck/DeckStack';
 import { FeedList } from '../components/feed/FeedList';
 import { NearMeChip } from '../components/feed/NearMeChip';
-import { LargeTitleHeader, Screen, type Segment, SegmentedControl } from '../components/ui';
+import { LargeTitleHeader, Screen, SegmentedControl } from '../components/ui';
 import { useDailyDeck } from '../hooks/useDailyDeck';
 import { useNow } from '../hooks/useNow';
 import { useProfile } from '../hooks/useProfile';
+import type { TabScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { formatGreeting } from '../utils/formatGreeting';
 
-type DeckSegment = 'deck' | 'feed';
-
-const SEGMENTS: Segment<DeckSegment>[] = [
+const SEGMENTS = [
   { value: 'deck', label: 'Deck' },
   { value: 'feed', label: 'Feed' },
-];
+] as const;
 
-export function DeckScreen(): ReactElement {
-  const [segment, setSegment] = useState<DeckSegment>('deck');
+/** The segment is a route parameter, so that a notification can select it. */
+export function DeckScreen({ navigation, route }: TabScreenProps<'Deck'>): ReactElement {
+  const { segment = 'deck' } = route.params ?? {};
   const { data: profile } = useProfile();
   const deck = useDailyDeck();
   const now = useNow();
@@ -38,10 +38,14 @@ export function DeckScreen(): ReactElement {
           segments={SEGMENTS}
           value={segment}
           style={styles.segments}
-          onChange={setSegment}
+          onChange={(value) => navigation.setParams({ segment: value })}
         />
       </LargeTitleHeader>
-      {isFeed ? <FeedList /> : <DeckStack deck={deck} onOpenFeed={() => setSegment('feed')} />}
+      {isFeed ? (
+        <FeedList />
+      ) : (
+        <DeckStack deck={deck} onOpenFeed={() => navigation.setParams({ segment: 'feed' })} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -60,6 +60,16 @@ describe('a tap', () => {
     device.setAppState('active');
 
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  it('on daily_deck opens the deck when Feed is selected', async () => {
+    const { services } = await renderApp();
+    fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
+    await screen.findByRole('heading', { name: 'Your feed' });
+
+    services.pushService.emitTap({ type: 'daily_deck' });
+
+    expect(await screen.findByRole('heading', { name: 'Today’s deck' })).toBeOnTheScreen();
   });
 
   it.each(HEADINGS_BY_TYPE)('on %s that starts the app opens %s', async (type, name) => {
