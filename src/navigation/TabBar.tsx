@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/ui/Icon';
+import { TabList } from '../components/ui/TabList';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { createThemedStyles } from '../context/ThemeContext';
@@ -21,7 +22,7 @@ const ICONS_BY_TAB: Record<keyof TabParamList, { selected: IconName; unselected:
 // Five labels share 320 points on the smallest phone.
 const MAX_LABEL_FONT_SCALE = 1.25;
 
-/** Unlike the default tab bar, this one has the `tab` role on iOS and grows with the text size. */
+/** Unlike the default tab bar, this one is read as tabs by VoiceOver and grows with the text size. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
 
@@ -32,7 +33,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'textSecondary';
@@ -63,7 +64,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   Button,
   Chip,
@@ -79,4 +80,14 @@ it('presents a labelled Spinner to screen readers as a progress indicator', () =
   render(<Spinner label="Loading more" />);
 
   expect(screen.getByRole('progressbar')).toHaveAccessibleName('Loading more');
+});
+
+it("gives a SegmentedControl the platform's role for a group of tabs", () => {
+  const segments = [{ value: 'deck', label: 'Deck' }];
+
+  render(<SegmentedControl label="View" segments={segments} value="deck" onChange={jest.fn()} />);
+
+  expect(screen.getByLabelText('View').props).toMatchObject(
+    Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' },
+  );
 });

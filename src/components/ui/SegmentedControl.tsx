@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <TabList aria-label={label} style={[styles.track, style]}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -52,7 +53,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
