@@ -72,7 +72,8 @@ export function useVideoRecorder(
   function stopRecorder(result: RecordingResult): void {
     if (phase === 'leadIn') enterPhase('idle');
     if (phase !== 'recording') return;
-    stopRequestRef.current = { ...result, timeMs: Date.now() };
+    // The first request stands: a resumed app runs the expired time limit before it receives the file.
+    stopRequestRef.current ??= { ...result, timeMs: Date.now() };
     cameraRef.current?.stopRecording();
   }
 

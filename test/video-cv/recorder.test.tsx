@@ -104,6 +104,21 @@ describe('camera', () => {
     expect(screen.getByText(/^12 seconds\./)).toBeOnTheScreen();
   });
 
+  it('excludes the time that the app was suspended from the duration', async () => {
+    const { services } = await openRecorder();
+    const deliverFile = services.camera.stopRecording.getMockImplementation()!;
+    services.camera.stopRecording.mockImplementation(() => {});
+    await startRecording();
+    await advanceSeconds(12);
+    device.setAppState('background');
+    await flushUpdates();
+
+    await advanceSeconds(60);
+    await act(async () => deliverFile());
+
+    expect(screen.getByText(/^12 seconds\./)).toBeOnTheScreen();
+  });
+
   it('keeps a recording that the system ends', async () => {
     const { services } = await openRecorder();
     await startRecording();
