@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useIsAppFocused } from './useIsAppFocused';
@@ -35,6 +35,13 @@ function seekTo(player: VideoPlayer, positionSec: number): void {
   player.currentTime = positionSec;
 }
 
+/** Also reports the status at subscription, because a local file can load or fail before effects run. */
+function usePlayerStatus(player: VideoPlayer, onStatus: (status: VideoPlayerStatus) => void): void {
+  useEventListener(player, 'statusChange', ({ status }) => onStatus(status));
+  const reportStatus = useEffectEvent(onStatus);
+  useEffect(() => reportStatus(player.status), [player]);
+}
+
 /** Plays `request` once its video has loaded, and pauses when another screen opens. */
 export function useVideoPlayback({ request, onProgress, onError }: VideoPlaybackOptions): VideoPlayback {
   const isScreenFocused = useIsFocused();
@@ -42,10 +49,10 @@ export function useVideoPlayback({ request, onProgress, onError }: VideoPlayback
   const player = useVideoPlayer(request.url, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   });
-  const [hasLoaded, setHasLoaded] = useState(() => player.status === 'readyToPlay');
+  const [hasLoaded, setHasLoaded] = useState(false);
   const [isBuffering, setIsBuffering] = useState(false);
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  usePlayerStatus(player, (status) => {
     setIsBuffering(status === 'loading');
     if (status === 'readyToPlay') setHasLoaded(true);
     if (status === 'error') onError();

@@ -98,6 +98,14 @@ describe('while the video loads', () => {
     expect(player).toMatchObject({ currentTime: 30, playing: true });
   });
 
+  test('a failure that precedes the subscription offers Try again', async () => {
+    player.status = 'error';
+
+    await pressButton('Play');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   test('leaving the screen cancels the start of playback', async () => {
     await pressButton('Play');
     await pressText('A related post');

@@ -29,6 +29,8 @@ export function VideoSurface({ poster, isOffline, ...playbackOptions }: VideoSur
         nativeControls
         playsInline
         contentFit="contain"
+        // Android's default SurfaceView ignores rounded corners and the opacity of a screen transition.
+        surfaceType="textureView"
         fullscreenOptions={FULLSCREEN_OPTIONS}
         style={styles.video}
       />
