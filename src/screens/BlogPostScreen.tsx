@@ -26,7 +26,9 @@ export function BlogPostScreen({ route }: RootScreenProps<'BlogPost'>): ReactEle
         <Reader
           insight={insight}
           overline={formatBlogCategory(insight.item.category)}
-          notice={postQuery.currentData && <QueryNotice query={postQuery} contentName="this post" />}
+          notice={
+            insight.item.body !== undefined && <QueryNotice query={postQuery} contentName="this post" />
+          }
           byline={
             <Byline
               image={<Avatar name={insight.item.authorName} size={BYLINE_IMAGE_SIZE} />}
@@ -35,7 +37,7 @@ export function BlogPostScreen({ route }: RootScreenProps<'BlogPost'>): ReactEle
             />
           }
         >
-          <BlogPostBody query={{ ...postQuery, data: postQuery.currentData }} />
+          <BlogPostBody query={{ ...postQuery, data: insight.item.body }} />
         </Reader>
       )}
     </InsightDetailLayout>

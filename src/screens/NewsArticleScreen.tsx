@@ -1,4 +1,3 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 
 import { Byline, BYLINE_IMAGE_SIZE } from '../components/insights/Byline';
@@ -7,15 +6,10 @@ import { Reader } from '../components/insights/Reader';
 import { QueryNotice } from '../components/query';
 import { Button, CompanyLogo, Text } from '../components/ui';
 import type { RootScreenProps } from '../navigation/types';
-import { showToast } from '../services/toast';
+import { openWebPage } from '../services/openWebPage';
 import { useGetNewsArticleQuery } from '../store/api/insightEndpoints';
 import { formatCalendarDate } from '../utils/dateFormatting';
 import { isWebUrl } from '../utils/isWebUrl';
-
-function openSource(sourceUrl: string): void {
-  // Android rejects when the device has no browser.
-  openBrowserAsync(sourceUrl).catch(() => showToast('We couldn’t open this article in a browser.'));
-}
 
 export function NewsArticleScreen({ route }: RootScreenProps<'NewsArticle'>): ReactElement {
   const { newsArticleId, summary } = route.params;
@@ -30,7 +24,7 @@ export function NewsArticleScreen({ route }: RootScreenProps<'NewsArticle'>): Re
       actions={
         item &&
         isWebUrl(item.sourceUrl) && (
-          <Button label="Open at source" icon="open-outline" onPress={() => openSource(item.sourceUrl)} />
+          <Button label="Open at source" icon="open-outline" onPress={() => openWebPage(item.sourceUrl)} />
         )
       }
     >

@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { buildBlogItem, buildNewsItem, buildProblem, device, flushUpdates, renderApp } from '../support';
+import {
+  buildBlogItem,
+  buildDeck,
+  buildDeckCard,
+  buildNewsItem,
+  buildProblem,
+  device,
+  flushUpdates,
+  renderApp,
+} from '../support';
+import type { Handlers } from '../support/api/types';
 import { openSegment, pressButton, pressText, renderInsightsTab } from './support';
 
 const post = buildBlogItem({
@@ -20,9 +30,16 @@ const data = { insights: [post, article] };
 
 describe('a blog post', () => {
   const path = `blog-posts/${post.itemId}`;
+  const listedPost = { ...post, item: { ...post.item, body: undefined } };
+  const handlers: Handlers = {
+    'GET /insights': ({ query }) => ({
+      items: query.segment === 'blog' ? [listedPost] : [],
+      nextCursor: null,
+    }),
+  };
 
   test('shows its title, author, date and reading time before its body arrives', async () => {
-    const { api } = await renderInsightsTab({ data });
+    const { api } = await renderInsightsTab({ data, handlers });
     await openSegment('Blog');
     api.delayResponses('GET /blog-posts/{id}');
 
@@ -47,7 +64,7 @@ describe('a blog post', () => {
   test('loads its body on Retry after a server error', async () => {
     const { api } = await renderInsightsTab({
       data,
-      handlers: { 'GET /blog-posts/{id}': () => buildProblem(500) },
+      handlers: { ...handlers, 'GET /blog-posts/{id}': () => buildProblem(500) },
     });
     await openSegment('Blog');
     await pressText('My one-page CV');
@@ -59,13 +76,22 @@ describe('a blog post', () => {
   });
 
   test('that was opened offline loads on reconnection', async () => {
-    await renderInsightsTab({ data });
+    await renderInsightsTab({ data, handlers });
     await openSegment('Blog');
     device.setOnline(false);
     await pressText('My one-page CV');
     expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
 
     device.setOnline(true);
+
+    expect(await screen.findByText('the guide')).toBeOnTheScreen();
+  });
+
+  test('on an unopened deck card is readable offline', async () => {
+    await renderApp({ data: { deck: buildDeck([buildDeckCard(post)]) } });
+    device.setOnline(false);
+
+    await pressText('My one-page CV');
 
     expect(await screen.findByText('the guide')).toBeOnTheScreen();
   });
@@ -106,6 +132,6 @@ describe('a news article', () => {
 
     await pressButton('Open at source');
 
-    expect(await screen.findByText('We couldn’t open this article in a browser.')).toBeOnTheScreen();
+    expect(await screen.findByText('We couldn’t open this page in a browser.')).toBeOnTheScreen();
   });
 });

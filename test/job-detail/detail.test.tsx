@@ -2,7 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import {
+  buildDeck,
+  buildDeckCard,
   buildJob,
+  buildJobItem,
   buildJobSummary,
   buildProblem,
   device,
@@ -57,6 +60,16 @@ test('a description that is missing offline loads on reconnection', async () => 
   device.setOnline(true);
 
   expect(await screen.findByText(description)).toBeOnTheScreen();
+});
+
+test('the job on an unopened deck card is readable offline', async () => {
+  const card = buildDeckCard(buildJobItem({ title: 'Risk Analyst', description: 'Model credit risk.' }));
+  await renderApp({ data: { deck: buildDeck([card]) } });
+  device.setOnline(false);
+
+  fireEvent.press(screen.getByText('Risk Analyst'));
+
+  expect(await screen.findByText('Model credit risk.')).toBeOnTheScreen();
 });
 
 test('an opened job is readable after an offline restart', async () => {

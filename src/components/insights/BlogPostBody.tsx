@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 
 import { hasQueryFailed, type QueryState } from '../../hooks/queryState';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { BlogPost } from '../../services/api/types';
 import { Banner, MarkdownBody, RetryBanner, SkeletonGroup } from '../ui';
 import { ParagraphSkeleton } from './ParagraphSkeleton';
 
 /** Failures are banners, because a full-size error state would not fit below the cover and title. */
-export function BlogPostBody({ query }: { query: QueryState<BlogPost> }): ReactElement {
+export function BlogPostBody({ query }: { query: QueryState<string> }): ReactElement {
   const isOnline = useIsOnline();
 
-  if (query.data) return <MarkdownBody source={query.data.body} variant="reader" />;
+  if (query.data !== undefined) return <MarkdownBody source={query.data} variant="reader" />;
   if (!isOnline) {
     return (
       <Banner

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { hasQueryFailed, type QueryState } from '../../hooks/queryState';
 import { useApplication } from '../../hooks/useApplications';
-import type { JobDetail } from '../../hooks/useJobDetail';
 import { useNow } from '../../hooks/useNow';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { JobSummary } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { isJobClosed } from '../../utils/jobDeadline';
 import { ApplicationProgress } from '../applications/ApplicationProgress';
@@ -21,7 +21,7 @@ import { KeyFacts } from './KeyFacts';
 import { SimilarJobs } from './SimilarJobs';
 
 interface JobPageProps {
-  job: JobDetail;
+  job: JobSummary;
   /** The request that completes or refreshes `job`. */
   query: QueryState<unknown>;
 }
