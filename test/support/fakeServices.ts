@@ -81,7 +81,10 @@ export function createFakeServices(
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playSuccess: jest.fn() },
     ...createFakeNotifications(notificationPermission),
     reminderScheduler: createFakeReminderScheduler(),
-    fileSharer: { shareJsonFile: jest.fn(async (_fileName: string, _json: string) => {}) },
+    fileSharer: {
+      shareJsonFile: jest.fn(async (_fileName: string, _json: string) => {}),
+      deleteSharedFiles: jest.fn(),
+    },
     inAppBrowser: nativeInAppBrowser,
     ...createFakeVideoServices(),
   } satisfies Services;
