@@ -1,5 +1,4 @@
 const ACRONYM_PATTERN = /\b(ai|cv|hr|mba)\b/g;
-const LONG_TITLE_LENGTH = 90;
 
 interface InterviewFields {
   title: string;
@@ -19,11 +18,6 @@ type InsightFields =
 
 export function getInsightTitle({ itemType, item }: InsightFields): string {
   return itemType === 'news' ? item.headline : item.title;
-}
-
-/** A detail screen sets a long title in smaller type. */
-export function isLongTitle(title: string): boolean {
-  return title.length > LONG_TITLE_LENGTH;
 }
 
 /** Returns the leader's role and company, the author or the publication. */
@@ -55,12 +49,6 @@ export function formatDuration(durationSec: number): string {
   return durationSec < 60
     ? `${Math.max(1, durationSec)}\u00A0sec`
     : `${Math.round(durationSec / 60)}\u00A0min`;
-}
-
-/** Returns "0:07" or "12:30". */
-export function formatPlaybackTime(positionSec: number): string {
-  const seconds = String(Math.floor(positionSec % 60)).padStart(2, '0');
-  return `${Math.floor(positionSec / 60)}:${seconds}`;
 }
 
 /** Converts a slug such as "cv-tips" to "CV tips". */

@@ -16,7 +16,3 @@ export function estimateSpeakingTimeSec(script: string): number {
   const wordCount = script.match(WORD_PATTERN)?.length ?? 0;
   return Math.ceil(wordCount / WORDS_PER_SEC);
 }
-
-export function formatSeconds(durationSec: number): string {
-  return durationSec === 1 ? '1 second' : `${durationSec} seconds`;
-}

@@ -1,4 +1,5 @@
-import { formatBlogCategory, formatDuration, formatPlaybackTime } from '../../src/utils/insightFormatting';
+import { formatBlogCategory, formatDuration } from '../../src/utils/insightFormatting';
+import { formatPlaybackTime } from '../../src/utils/timeFormatting';
 
 test.each([
   [-3, '1\u00A0sec'],

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { TranscriptLine } from '../../services/api/types';
 import { radii, spacing, typography } from '../../theme';
-import { formatPlaybackTime } from '../../utils/insightFormatting';
+import { formatPlaybackTime } from '../../utils/timeFormatting';
 import { Text, Touchable } from '../ui';
 
 interface TranscriptRowProps {

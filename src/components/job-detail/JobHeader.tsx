@@ -6,13 +6,13 @@ import type { JobSummary } from '../../services/api/types';
 import { showToast } from '../../services/toast';
 import { spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/dateFormatting';
+import { isLongTitle } from '../../utils/isLongTitle';
 import { JOB_KIND_LABELS } from '../../utils/jobFormatting';
 import { DeadlineBadge } from '../jobs/DeadlineBadge';
 import { BadgeRow, CompanyLogo, IconButton, Text, TextLink } from '../ui';
 import { JobMenu } from './JobMenu';
 
 const LOGO_SIZE = 64;
-const LONG_TITLE_LENGTH = 90;
 
 async function shareJob({ title, company, applyUrl }: JobSummary): Promise<void> {
   try {
@@ -43,7 +43,7 @@ export function JobHeader({ job, onOpenCompany }: JobHeaderProps): ReactElement 
         <IconButton icon="share-outline" label="Share" onPress={() => shareJob(job)} />
         <JobMenu job={job} />
       </View>
-      <Text role="heading" variant={job.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}>
+      <Text role="heading" variant={isLongTitle(job.title) ? 'subheading' : 'heading'}>
         {job.title}
       </Text>
       <TextLink role="link" label={job.company} style={styles.companyLink} onPress={() => onOpenCompany()} />

@@ -5,8 +5,8 @@ import { MAX_RECORDING_SEC } from '../../hooks/useVideoRecorder';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type PromptMode, promptModeChanged, scriptChanged } from '../../store/video-cv/promptsSlice';
 import { spacing } from '../../theme';
-import { formatPlaybackTime } from '../../utils/insightFormatting';
-import { DEFAULT_PROMPTS, estimateSpeakingTimeSec, formatSeconds } from '../../utils/videoPrompts';
+import { formatPlaybackTime, formatSeconds } from '../../utils/timeFormatting';
+import { DEFAULT_PROMPTS, estimateSpeakingTimeSec } from '../../utils/videoPrompts';
 import { Badge, BottomSheet, Button, IconTile, type Segment, SegmentedControl, Text, TextField } from '../ui';
 
 const SEGMENTS: Segment<PromptMode>[] = [

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { MAX_RECORDING_SEC } from '../../hooks/useVideoRecorder';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
-import { formatPlaybackTime } from '../../utils/insightFormatting';
-import { formatSeconds } from '../../utils/videoPrompts';
+import { formatPlaybackTime, formatSeconds } from '../../utils/timeFormatting';
 import { Text } from '../ui';
 
 const WARNING_THRESHOLD_SEC = 10;

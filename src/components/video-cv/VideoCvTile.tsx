@@ -6,7 +6,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectVideoUpload } from '../../store/video-cv/uploadSlice';
 import { spacing } from '../../theme';
-import { formatSeconds } from '../../utils/videoPrompts';
+import { formatSeconds } from '../../utils/timeFormatting';
 import { Button, Card, Divider, Icon } from '../ui';
 import { UploadTileRow } from './UploadTileRow';
 import { ThumbnailFrame, VideoThumbnail } from './VideoThumbnail';

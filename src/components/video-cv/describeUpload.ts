@@ -1,5 +1,5 @@
 import type { UploadFailureReason, UploadState, VideoUpload } from '../../store/video-cv/uploadSlice';
-import { formatSeconds } from '../../utils/videoPrompts';
+import { formatSeconds } from '../../utils/timeFormatting';
 import type { BadgeProps } from '../ui';
 
 export const UPLOAD_BADGES: Record<UploadState['status'], BadgeProps> = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../../context/ThemeContext';
 import { COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme';
-import { formatPlaybackTime } from '../../utils/insightFormatting';
+import { formatPlaybackTime } from '../../utils/timeFormatting';
 import { Icon, Text, Touchable } from '../ui';
 
 interface VideoPlayButtonProps {
