@@ -21,22 +21,6 @@ export async function getJob(database: Queryable, jobId: string, now: Date): Pro
   return { ...rows[0].summary, description: rows[0].description };
 }
 
-/** Returns open and closed jobs in the order of `jobIds`, and omits unknown IDs. */
-export async function findJobSummaries(
-  database: Queryable,
-  jobIds: string[],
-  now: Date,
-): Promise<Schemas['JobSummary'][]> {
-  const { rows } = await database.query<{ summary: Schemas['JobSummary'] }>(
-    `SELECT ${buildJobSummarySql('$2')} AS summary
-     FROM jobs
-     WHERE id = ANY($1)
-     ORDER BY array_position($1, id)`,
-    [jobIds, now],
-  );
-  return rows.map((row) => row.summary);
-}
-
 /** Returns the IDs of the job and its duplicates, open or closed. */
 export async function listDuplicateIds(database: Queryable, jobId: string): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>(

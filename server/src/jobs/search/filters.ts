@@ -3,16 +3,16 @@ import { DAY_MS } from '../../clock.ts';
 import type { Queryable } from '../../database/pool.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { resolveLocationQuery } from '../../locations/location-query.ts';
-import { findProfile } from '../../profiles/repository.ts';
+import { findUserCountryCode } from '../../locations/service.ts';
 import { getFilterLexeme, type FilterName } from './lexemes.ts';
-import type { Conditions, MatchCriteria, Viewer } from './repository.ts';
+import type { Conditions, MatchCriteria, SearchViewer } from './repository.ts';
 import { matchAny, matchLexeme, type TsQuery } from './tsquery.ts';
 
 export type SearchDependencies = Pick<Dependencies, 'clock' | 'gazetteer'> & { database: Queryable };
 
 /** Everything that restricts a search, apart from its text. */
 export interface Filters {
-  viewer: Viewer;
+  viewer: SearchViewer;
   /** Company and location, which usually match few jobs. */
   selectiveQueries: TsQuery[];
   otherQueries: TsQuery[];
@@ -23,17 +23,6 @@ export function matchFilter(filterName: FilterName, values: (string | boolean)[]
   return matchAny(values.map((value) => matchLexeme(getFilterLexeme(filterName, value))));
 }
 
-/** The user's own country decides between cities of the same name. */
-async function resolveLocationKeys(
-  { database, gazetteer }: SearchDependencies,
-  userId: string,
-  label: string,
-): Promise<string[]> {
-  const profile = await findProfile(database, userId);
-  const userCountryCode = profile && resolveLocationQuery(gazetteer, profile.location).countryCode;
-  return resolveLocationQuery(gazetteer, { label }, userCountryCode).keys;
-}
-
 export async function resolveFilters(
   dependencies: SearchDependencies,
   userId: string,
@@ -41,8 +30,12 @@ export async function resolveFilters(
 ): Promise<Filters> {
   const selectiveQueries: TsQuery[] = [];
   if (companyId) selectiveQueries.push(matchFilter('company', [companyId]));
-  if (location?.trim())
-    selectiveQueries.push(matchFilter('location', await resolveLocationKeys(dependencies, userId, location)));
+  if (location?.trim()) {
+    // The user's own country decides between cities of the same name.
+    const userCountryCode = await findUserCountryCode(dependencies, userId);
+    const { keys } = resolveLocationQuery(dependencies.gazetteer, { label: location }, userCountryCode);
+    selectiveQueries.push(matchFilter('location', keys));
+  }
 
   const otherQueries: TsQuery[] = [];
   if (topic) otherQueries.push(matchFilter('topic', [topic]));

@@ -1,7 +1,7 @@
 // A job's words, filter values and posting time share one tsvector, so that one index scan applies them all.
 // A leading symbol that no word contains separates the kinds. Changing a format needs a migration.
 
-/** The headline is the title, company and location. The full text adds the description and topic names. */
+/** The headline is the title, company and location. The full text adds the description, topics and region. */
 export const TEXT_SCOPES = ['headline', 'fullText'] as const;
 export type TextScope = (typeof TEXT_SCOPES)[number];
 

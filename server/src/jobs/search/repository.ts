@@ -15,13 +15,13 @@ export interface Conditions {
 }
 
 /** Results contain the jobs that are listed at `now`, except those of companies that the user has hidden. */
-export interface Viewer {
+export interface SearchViewer {
   userId: string;
   now: Date;
 }
 
 export interface MatchCriteria {
-  viewer: Viewer;
+  viewer: SearchViewer;
   conditions: Conditions;
   postedSince?: Date;
 }
