@@ -9,4 +9,6 @@ export const browserFileSharer: FileSharer = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  // A download leaves no copy in the app.
+  deleteSharedFiles: () => undefined,
 };

@@ -1,9 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeFileSharer } from '../../src/services/fileSharer';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function shareFile(fileName: string) {
+  await nativeFileSharer.shareJsonFile(fileName, '{}');
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
 
 it('gives the share sheet a file that contains the JSON', async () => {
   let sharedText;
@@ -16,16 +21,24 @@ it('gives the share sheet a file that contains the JSON', async () => {
   expect(sharedText).toBe('{"name":"Zoë"}');
 });
 
-it('deletes the file when the share sheet closes', async () => {
-  await nativeFileSharer.shareJsonFile('data.json', '{}');
+it('keeps the file for the receiving app after the share sheet closes', async () => {
+  const file = await shareFile('data.json');
 
-  expect(new File(Paths.cache, 'data.json').exists).toBe(false);
+  expect(file.exists).toBe(true);
 });
 
-it('deletes the file when sharing fails', async () => {
-  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Sharing failed'));
+it('deletes the previous file when another is shared', async () => {
+  const previousFile = await shareFile('first.json');
 
-  await expect(nativeFileSharer.shareJsonFile('data.json', '{}')).rejects.toThrow('Sharing failed');
+  await shareFile('second.json');
 
-  expect(new File(Paths.cache, 'data.json').exists).toBe(false);
+  expect(previousFile.exists).toBe(false);
+});
+
+it('deletes the file on deleteSharedFiles', async () => {
+  const file = await shareFile('data.json');
+
+  nativeFileSharer.deleteSharedFiles();
+
+  expect(file.exists).toBe(false);
 });
