@@ -70,6 +70,16 @@ it('opens the camera from a rejected recording', async () => {
   expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
 });
 
+it('disables Cancel once the server has every byte', async () => {
+  const { api } = await openRecorder();
+  await recordVideo();
+  api.delayResponses('POST /video-cv/{id}/complete');
+
+  await pressButton('Upload');
+
+  expect(screen.getByRole('button', { name: 'Cancel upload' })).toBeDisabled();
+});
+
 it('cancels an upload in progress and keeps the recording', async () => {
   const { api } = await openRecorder();
   await recordVideo();

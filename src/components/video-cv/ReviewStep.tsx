@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { uploadCancelled, uploadRequested, type VideoUpload } from '../../store/video-cv/uploadSlice';
+import { uploadRequested, type VideoUpload } from '../../store/video-cv/uploadSlice';
 import { spacing } from '../../theme';
 import {
   BackHeader,
@@ -16,6 +16,7 @@ import {
   Screen,
   Text,
 } from '../ui';
+import { CancelUploadButton } from './CancelUploadButton';
 import { getUploadMessage, isRecordingUnusable, UPLOAD_BADGES } from './describeUpload';
 import { LeaveRecordingSheet } from './LeaveRecordingSheet';
 import { PortraitVideo } from './PortraitVideo';
@@ -40,9 +41,7 @@ export function ReviewStep({ upload, wasInterrupted, onRetake, onClose }: Review
   function renderActions(): ReactElement {
     if (isRecordingUnusable(upload))
       return <Button label="Record again" icon="videocam" onPress={() => onRetake()} />;
-    if (!needsUserAction) {
-      return <Button label="Cancel upload" variant="neutral" onPress={() => dispatch(uploadCancelled())} />;
-    }
+    if (!needsUserAction) return <CancelUploadButton upload={upload} />;
     return (
       <ButtonRow>
         <Button label="Re-take" variant="neutral" onPress={() => setIsRetakeDialogVisible(true)} />

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { discardRecording } from '../../store/video-cv/recordingThunks';
-import { uploadCancelled, uploadRequested, type VideoUpload } from '../../store/video-cv/uploadSlice';
+import { uploadRequested, type VideoUpload } from '../../store/video-cv/uploadSlice';
 import { Button, Icon, Spinner } from '../ui';
+import { CancelUploadButton } from './CancelUploadButton';
 import { getUploadMessage, isRecordingUnusable, UPLOAD_BADGES } from './describeUpload';
 import { UploadProgress } from './UploadProgress';
 import { ThumbnailFrame, VideoThumbnail } from './VideoThumbnail';
@@ -38,14 +39,7 @@ export function UploadTileRow({ title, upload, onOpenRecorder }: UploadTileRowPr
         return <Button {...buttonProps} label="Review and upload" onPress={() => onOpenRecorder()} />;
       case 'waiting':
       case 'uploading':
-        return (
-          <Button
-            size="small"
-            variant="neutral"
-            label="Cancel upload"
-            onPress={() => dispatch(uploadCancelled())}
-          />
-        );
+        return <CancelUploadButton upload={upload} size="small" />;
       case 'failed':
         return (
           <Button {...buttonProps} label="Retry" icon="refresh" onPress={() => dispatch(uploadRequested())} />
