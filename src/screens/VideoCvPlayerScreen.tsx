@@ -21,7 +21,7 @@ import { toApiError } from '../services/api/apiError';
 import { useGetVideoCvQuery } from '../store/api/videoCvEndpoints';
 import { useAppSelector } from '../store/hooks';
 import { selectVideoUpload } from '../store/video-cv/uploadSlice';
-import { radii, spacing } from '../theme';
+import { radii, scrollContentStyle, spacing } from '../theme';
 
 export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'VideoCvPlayer'>): ReactElement {
   const { videoCvId } = route.params;
@@ -44,17 +44,17 @@ export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'Vide
     <DarkScreenScope>
       <Screen actions={!isNotFound && actions}>
         <BackHeader title="Your video CV" variant="close" onBack={navigation.goBack} />
-        <ContentScrollView contentContainerStyle={styles.content}>
-          <QueryView
-            query={videoQuery}
-            contentName="your video"
-            hasNotice={false}
-            skeleton={
-              <SkeletonGroup style={styles.skeleton}>
-                <Skeleton radius={radii.sheet} style={styles.skeleton} />
-              </SkeletonGroup>
-            }
-            notFoundState={
+        <QueryView
+          query={videoQuery}
+          contentName="your video"
+          hasNotice={false}
+          skeleton={
+            <SkeletonGroup style={[scrollContentStyle, styles.content]}>
+              <Skeleton radius={radii.sheet} style={styles.skeleton} />
+            </SkeletonGroup>
+          }
+          notFoundState={
+            <ContentScrollView>
               <EmptyState
                 icon="videocam-off"
                 secondaryIcon="help"
@@ -63,18 +63,18 @@ export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'Vide
                 message="It was deleted or replaced on another device."
                 action={{ label: 'Record video CV', onPress: openRecorder }}
               />
-            }
-          >
-            {({ playbackUrl }) => (
-              <>
-                {playbackUrl !== undefined && <PortraitVideo url={playbackUrl} />}
-                <Text variant="caption" color="textSecondary" align="center">
-                  Companies see this once they unlock your profile.
-                </Text>
-              </>
-            )}
-          </QueryView>
-        </ContentScrollView>
+            </ContentScrollView>
+          }
+        >
+          {({ playbackUrl }) => (
+            <ContentScrollView contentContainerStyle={styles.content}>
+              {playbackUrl !== undefined && <PortraitVideo url={playbackUrl} />}
+              <Text variant="caption" color="textSecondary" align="center">
+                Companies see this once they unlock your profile.
+              </Text>
+            </ContentScrollView>
+          )}
+        </QueryView>
       </Screen>
     </DarkScreenScope>
   );
