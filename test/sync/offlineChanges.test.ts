@@ -101,6 +101,16 @@ describe('saved insights', () => {
 });
 
 describe('card states', () => {
+  it("does not queue the description of a card's job", async () => {
+    const card = buildDeckCard(buildJobItem(buildJob({ description: 'Model credit risk' })));
+    const { runThunk, getState } = await launchOffline({ deck: buildDeck([card]) });
+    expect(JSON.stringify(selectDeck(getState()))).toContain('Model credit risk');
+
+    await runThunk(saveCardState(card.id, 'saved'));
+
+    expect(JSON.stringify(selectQueuedChanges(getState())[0])).not.toContain('Model credit risk');
+  });
+
   it("makes a saved card's job a favourite at once", async () => {
     const { runThunk, getState } = await launchOffline();
 

@@ -11,7 +11,7 @@ import type {
 
 export interface CardStateChange {
   type: 'saveCardState';
-  /** The card as it was before this change. */
+  /** The card as it was before this change, without its item's long text. */
   card: DeckCard;
   state: CardState;
   changedAt: string;
@@ -44,6 +44,11 @@ export function createSaveInsightChange({ itemType, itemId, item }: InsightItem,
   // Destructuring loses the correlation between itemType and item, which the assertion restores.
   const insight = { itemType, itemId, item: omitLongText(item) } as InsightItem;
   return { type: 'saveInsight', savedInsight: { ...insight, createdAt, isWithdrawn: false } };
+}
+
+export function createCardStateChange(card: DeckCard, state: CardState, changedAt: string): Change {
+  const summaryCard = { ...card, item: omitLongText(card.item) } as DeckCard;
+  return { type: 'saveCardState', card: summaryCard, state, changedAt };
 }
 
 /** Returns the save that a right swipe implies, or the removal that its undo implies. */

@@ -10,7 +10,13 @@ import { showToast } from '../../services/toast';
 import { selectSignedInUserId } from '../sessionSlice';
 import type { AppThunk } from '../types';
 import { getInsightKey } from './applyChange';
-import { type Change, createSaveFavouriteChange, createSaveInsightChange, omitLongText } from './changes';
+import {
+  type Change,
+  createCardStateChange,
+  createSaveFavouriteChange,
+  createSaveInsightChange,
+  omitLongText,
+} from './changes';
 import { selectLimitMessage } from './limits';
 import { selectDeck, selectFavourites, selectSavedInsights } from './selectors';
 import { changeQueued } from './syncQueueSlice';
@@ -75,7 +81,7 @@ export function saveCardState(cardId: string, state: CardState): AppThunk<boolea
   return (dispatch, getState) => {
     const card = selectDeck(getState())?.cards.find(({ id }) => id === cardId);
     if (!card) return false;
-    return dispatch(queueChange({ type: 'saveCardState', card, state, changedAt: new Date().toISOString() }));
+    return dispatch(queueChange(createCardStateChange(card, state, new Date().toISOString())));
   };
 }
 
