@@ -52,6 +52,25 @@ it.each([
   expect(selectData(getState())).toMatchObject(expectedData);
 });
 
+it.each([
+  ['newUnlocks', { unlockIds: ['unlock-1'] }],
+  ['notifications', { hasSentPushToken: true }],
+  ['recentJobs', { jobs: [{ id: 'cached', description: 'Build financial models.' }] }],
+  ['recentSearches', { queries: ['data analyst'] }],
+  ['playbackProgress', { entries: [{ interview: { id: 'watched' }, positionSec: 95 }] }],
+  ['videoPrompts', { mode: 'script', script: 'I study economics.' }],
+  [
+    'videoUpload',
+    {
+      upload: { state: { status: 'failed' }, recording: { fileName: 'recording.mp4' }, videoCvId: 'video-1' },
+    },
+  ],
+] as const)('restores %s', async (sliceName, expectedState) => {
+  const { getState } = await launchFromVersion1();
+
+  expect(getState()[sliceName]).toMatchObject(expectedState);
+});
+
 it('replays every type of queued change', async () => {
   const { api } = await launchFromVersion1();
   api.setHandler('POST /deck/{id}/state', ({ body }) => body);
