@@ -8,6 +8,7 @@ import { appBackgrounded, watchDeviceStatus } from './deviceStatus';
 import { addRevocationListener } from './revocationListener';
 import { rootReducer, type RootState } from './rootReducer';
 import { expireSession, restoreSession } from './sessionThunks';
+import { addSharedFilesListener } from './sharedFilesListener';
 import { addSyncListener } from './sync/syncListener';
 import type { ThunkExtra } from './thunkExtra';
 import { addTimeZoneListener } from './timeZoneListener';
@@ -57,6 +58,7 @@ export function createAppStore(services: Services): AppStoreHandle {
     addTimeZoneListener(startListening);
     addRevocationListener(startListening);
     addVideoUploadListener(startListening);
+    addSharedFilesListener(startListening);
     // redux-persist writes on a timer, which does not run in a suspended app.
     startListening({ actionCreator: appBackgrounded, effect: () => persistor.flush() });
     const stopWatchingDeviceStatus = store.dispatch(watchDeviceStatus());

@@ -107,3 +107,4 @@ jest.mock('react-native-blob-util', () => ({
     fs: { dirs: {}, slice: jest.fn(), unlink: jest.fn() },
   },
 }));
+jest.mock('../../src/services/webStorage', () => ({ deleteWebStorage: jest.fn(async () => undefined) }));

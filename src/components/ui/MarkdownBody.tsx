@@ -1,4 +1,3 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import Markdown, {
@@ -7,6 +6,7 @@ import Markdown, {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+import { openWebPage } from '../../services/openWebPage';
 import { isWebUrl } from '../../utils/isWebUrl';
 import { MarkdownImage } from './MarkdownImage';
 import { useBodyMarkdownStyles, useReaderMarkdownStyles } from './markdownStyles';
@@ -20,7 +20,7 @@ function isWebLink(node: ASTNode): boolean {
 }
 
 function getLinkProps(node: ASTNode): { role?: 'link'; onPress?: () => void } {
-  return isWebLink(node) ? { role: 'link', onPress: () => openBrowserAsync(node.attributes.href) } : {};
+  return isWebLink(node) ? { role: 'link', onPress: () => openWebPage(node.attributes.href) } : {};
 }
 
 const renderHeading: RenderFunction = (node, children, _ancestors, styles) => {
