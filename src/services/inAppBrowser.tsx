@@ -1,5 +1,4 @@
 import { openURL } from 'expo-linking';
-import { openBrowserAsync } from 'expo-web-browser';
 import {
   type ComponentType,
   type ReactElement,
@@ -13,7 +12,9 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { isWebUrl } from '../utils/isWebUrl';
+import { openWebPage } from './openWebPage';
 import { showToast } from './toast';
+import { deleteWebStorage } from './webStorage';
 
 /** The library passes any URL outside its whitelist to the system, so `filterRequest` decides instead. */
 const ALL_ORIGINS = ['*'];
@@ -43,23 +44,19 @@ export interface BrowserViewProps {
 }
 
 export interface InAppBrowser {
-  /** Fills its parent. The page gets no bridge to the app, and no cookie of an earlier view. */
+  /** Fills its parent. The page gets no bridge to the app, and no cookie or storage of an earlier view. */
   View: ComponentType<BrowserViewProps>;
 }
 
 /** Opens a link above the page, which keeps its form. A URL with any other scheme is ignored. */
-async function openLink(url: string): Promise<void> {
-  try {
-    if (isWebUrl(url)) await openBrowserAsync(url);
-    else if (CONTACT_URL_PATTERN.test(url)) await openURL(url);
-  } catch {
-    showToast('We couldn’t open that link.');
-  }
+function openLink(url: string): void {
+  if (isWebUrl(url)) openWebPage(url);
+  if (CONTACT_URL_PATTERN.test(url)) openURL(url).catch(() => showToast('We couldn’t open that link.'));
 }
 
 function filterRequest({ url }: { url: string }): boolean {
   if (isWebUrl(url) || INLINE_URL_PATTERN.test(url)) return true;
-  void openLink(url);
+  openLink(url);
   return false;
 }
 
@@ -80,6 +77,11 @@ function NativeBrowserView({
     goBack: () => webViewRef.current?.goBack(),
     reloadPage: () => (isProcessGone ? setIsProcessGone(false) : webViewRef.current?.reload()),
   }));
+
+  useEffect(() => {
+    // On Android, `incognito` leaves the localStorage and IndexedDB data that can hold a site's login.
+    if (Platform.OS === 'android') void deleteWebStorage();
+  }, []);
 
   useEffect(() => {
     // A screen reader focuses a field without a touch event.
@@ -118,7 +120,7 @@ function NativeBrowserView({
           ref={webViewRef}
           testID="web-view"
           source={{ uri: initialUrl }}
-          // iOS keeps this view's cookies in memory; Android deletes all cookies when it mounts.
+          // iOS keeps this view's cookies and storage in memory; Android deletes all cookies when it mounts.
           incognito
           allowsBackForwardNavigationGestures
           allowsInlineMediaPlayback

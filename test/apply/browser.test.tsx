@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
+import { deleteWebStorage } from '../../src/services/webStorage';
 import { renderJobDetail } from '../support/jobDetail';
 import { pressButton } from '../support/jobSearch';
 
@@ -53,6 +54,12 @@ describe('isolation', () => {
     await openApply();
 
     expect(getWebView()).toHaveProp('incognito', true);
+  });
+
+  test('Android deletes the web storage of an earlier view', async () => {
+    await openApply();
+
+    expect(deleteWebStorage).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   test.each([
