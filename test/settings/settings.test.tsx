@@ -69,6 +69,15 @@ describe('Sign out', () => {
     expect(await screen.findByText('Create account')).toBeOnTheScreen();
   });
 
+  it('deletes the last data export', async () => {
+    const { services } = await renderFromProfile('Settings');
+
+    await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
+
+    expect(services.fileSharer.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('warns of unsent changes', async () => {
     const job = buildJobSummary();
     await renderApp({ data: { jobs: [job] } });
