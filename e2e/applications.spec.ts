@@ -1,6 +1,5 @@
-import { expect, goOffline, goOnline, launchApp, publishJob, test } from './support';
+import { expect, getButton, goOffline, goOnline, launchApp, publishJob, test } from './support';
 import { launchAtJob, openApplications } from './support/jobDetail';
-import { getButton } from './support/jobs';
 
 test('"Yes, I applied" on return from Apply lists the job under Applications', async ({ page, user }) => {
   const job = await publishJob();

@@ -1,5 +1,6 @@
 import {
   expect,
+  getButton,
   goOffline,
   launchApp,
   publishJob,
@@ -8,7 +9,7 @@ import {
   test,
 } from './support';
 import { getEmployerPage, launchAtJob, openHiddenCompanies } from './support/jobDetail';
-import { getButton, getJobCard, searchJobs } from './support/jobs';
+import { getJobCard, searchJobs } from './support/jobs';
 
 const CV_FILE = { name: 'amara-cv.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Deck } from '../src/services/api/types';
 import {
   expect,
+  getButton,
   goOffline,
   goOnline,
   launchApp,

@@ -3,6 +3,7 @@ import type { ContentItem, Deck, FeedPage, InsightPage, SavedInsight } from '../
 import {
   createUser,
   expect,
+  getButton,
   goOffline,
   goOnline,
   launchApp,
@@ -26,7 +27,6 @@ import {
   searchInsights,
   waitForVideoPosition,
 } from './support/insights';
-import { getButton } from './support/jobs';
 
 const ITEM_TYPES = ['job', 'interview', 'blog', 'news'] as const;
 

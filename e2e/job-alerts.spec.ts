@@ -1,5 +1,5 @@
-import { expect, launchApp, publishJob, test } from './support';
-import { getButton, getJobCard, openJobAlerts, searchJobs } from './support/jobs';
+import { expect, getButton, launchApp, publishJob, test } from './support';
+import { getJobCard, openJobAlerts, searchJobs } from './support/jobs';
 
 test('an alert counts a new job until it is opened', async ({ page, user }) => {
   const { company, companyId } = await publishJob();

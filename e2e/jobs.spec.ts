@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   expect,
+  getButton,
   getDateFromNow,
   goOffline,
   goOnline,
@@ -13,7 +14,7 @@ import {
   readDeviceLog,
   test,
 } from './support';
-import { getButton, getJobCard, getSearchField, openCompany, searchJobs } from './support/jobs';
+import { getJobCard, getSearchField, openCompany, searchJobs } from './support/jobs';
 
 function getResults(page: Page) {
   return page.getByTestId('job-list').getByTestId(/^job-card-/);

@@ -3,6 +3,7 @@ import {
   createUser,
   expect,
   getApiUrl,
+  getButton,
   launchApp,
   openTab,
   publishJob,
@@ -10,7 +11,6 @@ import {
   test,
   unlockProfile,
 } from './support';
-import { getButton } from './support/jobs';
 import { openFromProfile } from './support/profile';
 
 test('an edited profile is shown on another device', async ({ page, secondPage, user }) => {

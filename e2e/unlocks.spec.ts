@@ -1,5 +1,6 @@
 import {
   expect,
+  getButton,
   getPushBanner,
   getTab,
   launchApp,
@@ -8,7 +9,7 @@ import {
   test,
   unlockProfile,
 } from './support';
-import { getButton, getJobCard } from './support/jobs';
+import { getJobCard } from './support/jobs';
 import { getUnseenCount, openFromProfile } from './support/profile';
 
 test('acceptance 10: tapping an unlock notification opens Unlocks with the entry marked seen', async ({

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, goOnline, openTab, relaunchApp, test } from './support';
+import { expect, getButton, goOffline, goOnline, openTab, relaunchApp, test } from './support';
 import {
   denyCameraPermission,
-  getButton,
   getVideoCvTile,
   launchAtProfile,
   recordFullMinute,

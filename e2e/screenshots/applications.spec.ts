@@ -2,6 +2,7 @@ import {
   captureScreen,
   expect,
   getApiUrl,
+  getButton,
   getDateFromNow,
   goOffline,
   launchApp,
@@ -9,7 +10,6 @@ import {
   test,
 } from '../support';
 import { openApplications } from '../support/jobDetail';
-import { getButton } from '../support/jobs';
 
 const APPLICATIONS = [
   { title: 'MBA Summer Associate', company: 'Orrery Partners', stages: ['applied'] },

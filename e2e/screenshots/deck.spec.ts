@@ -5,6 +5,7 @@ import {
   createUser,
   expect,
   getApiUrl,
+  getButton,
   getDateFromNow,
   goOffline,
   launchApp,

@@ -1,6 +1,14 @@
-import { captureScreen, expect, getApiUrl, goOffline, launchApp, publishJob, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  getApiUrl,
+  getButton,
+  goOffline,
+  launchApp,
+  publishJob,
+  test,
+} from '../support';
 import { openHiddenCompanies } from '../support/jobDetail';
-import { getButton } from '../support/jobs';
 
 test('list, then offline', async ({ page, user }) => {
   for (const company of [

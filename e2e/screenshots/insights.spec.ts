@@ -2,6 +2,7 @@ import {
   captureScreen,
   generateUniqueWord,
   getApiUrl,
+  getButton,
   goOffline,
   launchApp,
   openTab,
@@ -20,7 +21,6 @@ import {
   searchInsights,
   waitForVideoPosition,
 } from '../support/insights';
-import { getButton } from '../support/jobs';
 
 const LONG_TITLE = 'What nobody tells you about moving between countries, industries and careers '
   .repeat(4)

@@ -1,5 +1,5 @@
-import { captureScreen, getApiUrl, goOffline, launchApp, publishJobs, test } from '../support';
-import { getButton, getJobCard, openJobAlerts } from '../support/jobs';
+import { captureScreen, getApiUrl, getButton, goOffline, launchApp, publishJobs, test } from '../support';
+import { getJobCard, openJobAlerts } from '../support/jobs';
 
 const SEARCHES = [
   {

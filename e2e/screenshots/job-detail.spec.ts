@@ -2,6 +2,7 @@ import {
   captureScreen,
   expect,
   getApiUrl,
+  getButton,
   getDateFromNow,
   goOffline,
   goOnline,
@@ -13,7 +14,7 @@ import {
   test,
 } from '../support';
 import { getEmployerPage, launchAtJob } from '../support/jobDetail';
-import { getButton, getJobCard } from '../support/jobs';
+import { getJobCard } from '../support/jobs';
 
 const ANALYST_JOB: Parameters<typeof publishJob>[0] = {
   title: 'Graduate Analyst, Sustainable Investing',

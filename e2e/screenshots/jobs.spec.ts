@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import {
   captureScreen,
+  expireJob,
   getApiUrl,
+  getButton,
   getDateFromNow,
   goOffline,
   launchApp,
@@ -10,9 +12,8 @@ import {
   publishJobs,
   setAppState,
   test,
-  expireJob,
 } from '../support';
-import { getButton, getJobCard, getSearchField, openCompany } from '../support/jobs';
+import { getJobCard, getSearchField, openCompany } from '../support/jobs';
 
 const CITIES = [
   'London',

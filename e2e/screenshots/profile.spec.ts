@@ -5,6 +5,7 @@ import {
   createUser,
   expect,
   getApiUrl,
+  getButton,
   goOffline,
   launchApp,
   openTab,
@@ -12,7 +13,6 @@ import {
   test,
   unlockProfile,
 } from '../support';
-import { getButton } from '../support/jobs';
 import { openFromProfile } from '../support/profile';
 
 test('profile and unlocks', async ({ page, user }) => {

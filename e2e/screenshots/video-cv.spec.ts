@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
-import { captureScreen, expect, getApiUrl, goOffline, goOnline, setAppState, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  getApiUrl,
+  getButton,
+  goOffline,
+  goOnline,
+  setAppState,
+  test,
+} from '../support';
 import {
   denyCameraPermission,
-  getButton,
   getVideoCvTile,
   launchAtProfile,
   recordFullMinute,

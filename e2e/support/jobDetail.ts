@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { launchApp } from './device';
-import { getButton } from './jobs';
-import { openTab } from './navigation';
+import { getButton, openTab } from './navigation';
 import type { User } from './users';
 
 export async function launchAtJob(page: Page, user: User, job: { id: string }) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { launchApp } from './device';
-import { openTab } from './navigation';
+import { getButton, openTab } from './navigation';
 import type { User } from './users';
 
 export function getSearchField(page: Page) {
@@ -10,10 +10,6 @@ export function getSearchField(page: Page) {
 /** Visited screens stay in the document, so this matches only the card on the current screen. */
 export function getJobCard(page: Page, job: { id: string }) {
   return page.getByTestId(`job-card-${job.id}`).filter({ has: page.getByRole('button') });
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function searchJobs(page: Page, query: string) {

@@ -9,3 +9,7 @@ export function getTab(page: Page, name: keyof TabParamList) {
 export function openTab(page: Page, name: keyof TabParamList) {
   return getTab(page, name).tap();
 }
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}

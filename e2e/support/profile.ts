@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { UnlockPage } from '../../src/services/api/types';
-import { getButton } from './jobs';
-import { openTab } from './navigation';
+import { getButton, openTab } from './navigation';
 import type { User } from './users';
 
 /** Opens the Profile tab, then the screen behind its button `name`. */

@@ -1,15 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { STORAGE_KEYS } from '../../dev/storageKeys';
 import { launchApp } from './device';
-import { openTab } from './navigation';
+import { getButton, openTab } from './navigation';
 import type { User } from './users';
 
 export function getVideoCvTile(page: Page) {
   return page.getByTestId('video-cv-tile');
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Installs a clock that runs normally until a test moves it forward. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime, pressButton } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
-import { advanceTime, pressButton } from '../support/jobSearch';
 
 const PROMPT_DELAY_MS = 500;
 

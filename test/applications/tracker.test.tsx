@@ -1,8 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Application } from '../../src/services/api/types';
-import { buildApplication, buildJobSummary, device, flushUpdates, openTab, renderApp } from '../support';
-import { pressButton } from '../support/jobSearch';
+import {
+  buildApplication,
+  buildJobSummary,
+  device,
+  flushUpdates,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../support';
 
 const OFFER: Partial<Application> = {
   stage: 'offer',

@@ -4,8 +4,8 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { deleteWebStorage } from '../../src/services/webStorage';
+import { pressButton } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
-import { pressButton } from '../support/jobSearch';
 
 const APPLY_URL = 'https://careers.example.com/apply?job=1';
 const SECOND_PAGE = { url: 'https://forms.example.org/step-2', canGoBack: true };

@@ -3,9 +3,9 @@ import { Dimensions } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { buildFavourite } from '../support';
+import { advanceTime, buildFavourite, pressButton } from '../support';
 import { swipeTopCard } from '../support/cardStack';
-import { advanceTime, pressButton, renderJobDeck } from './support';
+import { renderJobDeck } from './support';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { buildBlogItem, buildDeck, buildDeckCard, renderApp } from '../support';
+import { advanceTime, buildBlogItem, buildDeck, buildDeckCard, pressButton, renderApp } from '../support';
 import { dragTopCard } from '../support/cardStack';
-import { advanceTime, pressButton, renderJobDeck } from './support';
+import { renderJobDeck } from './support';
 
 const mockRecordRender = jest.fn();
 

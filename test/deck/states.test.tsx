@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   buildDeck,
   buildDeckCard,
   buildFeedItem,
@@ -8,9 +9,10 @@ import {
   buildProblem,
   device,
   flushUpdates,
+  pressButton,
   renderApp,
 } from '../support';
-import { advanceTime, buildJobDeck, pressButton, renderJobDeck } from './support';
+import { buildJobDeck, renderJobDeck } from './support';
 
 const MINUTE_MS = 60_000;
 

@@ -1,14 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import {
-  buildDeck,
-  buildDeckCard,
-  buildJobItem,
-  flushUpdates,
-  renderApp,
-  type FakeApi,
-  type ServerData,
-} from '../support';
+import { buildDeck, buildDeckCard, buildJobItem, type FakeApi, renderApp, type ServerData } from '../support';
 
 /** A deck of jobs titled "Job 1", "Job 2" and so on. */
 export function buildJobDeck(cardCount: number) {
@@ -25,15 +15,4 @@ export function renderJobDeck(cardCount: number, data: Partial<ServerData> = {})
 
 export function getCardStates(api: FakeApi) {
   return api.data.deck.cards.map(({ state }) => state);
-}
-
-export async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
-/** Needs fake timers. */
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  await flushUpdates();
 }

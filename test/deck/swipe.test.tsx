@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFavourite, buildProblem, device, flushUpdates, openTab } from '../support';
+import { buildFavourite, buildProblem, device, flushUpdates, openTab, pressButton } from '../support';
 import { dragAndRelease, dragTopCard, swipeTopCard } from '../support/cardStack';
-import { getCardStates, pressButton, renderJobDeck } from './support';
+import { getCardStates, renderJobDeck } from './support';
 
 const LIMIT_MESSAGE = 'You’ve saved 500 jobs. Remove some to save more.';
 

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHiddenCompany, buildProblem, device, openTab, renderApp } from '../support';
+import { buildHiddenCompany, buildProblem, device, openTab, pressButton, renderApp } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
-import { pressButton } from '../support/jobSearch';
 
 const COMPANY_FIELDS = { company: 'Fernway', companyId: 'fernway' };
 

@@ -7,10 +7,11 @@ import {
   buildProblem,
   flushUpdates,
   openTab,
+  pressButton,
   renderApp,
   scrollToEnd,
 } from '../support';
-import { openSegment, pressButton, pressText, renderInsightsTab } from './support';
+import { openSegment, pressText, renderInsightsTab } from './support';
 
 const insights = [
   buildInterviewItem({ title: 'Leading a team' }),

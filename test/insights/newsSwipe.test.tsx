@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildNewsItem, buildProblem, buildSavedInsight, type ServerData } from '../support';
+import { buildNewsItem, buildProblem, buildSavedInsight, pressButton, type ServerData } from '../support';
 import { getTopCard, swipeTopCard } from '../support/cardStack';
-import { openSegment, pressButton, pressText, renderInsightsTab, searchInsights } from './support';
+import { openSegment, pressText, renderInsightsTab, searchInsights } from './support';
 
 const articles = Array.from({ length: 21 }, (_, index) => buildNewsItem({ headline: `Story ${index}.` }));
 

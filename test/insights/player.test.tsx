@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 
 import type { Interview } from '../../src/services/api/types';
-import { buildBlogItem, buildInterviewItem, device, flushUpdates, renderApp } from '../support';
+import { buildBlogItem, buildInterviewItem, device, flushUpdates, pressButton, renderApp } from '../support';
 import { FakeVideoPlayer } from '../support/fakeVideoPlayer';
-import { emitPlayerEvent, getPlayer, pressButton, pressText } from './support';
+import { emitPlayerEvent, getPlayer, pressText } from './support';
 
 const transcript = Array.from({ length: 12 }, (_, index) => ({
   startSec: index * 10,

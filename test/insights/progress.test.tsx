@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInterviewItem, openTab, renderApp } from '../support';
-import { emitPlayerEvent, getPlayer, pressButton, pressText } from './support';
+import { buildInterviewItem, openTab, pressButton, renderApp } from '../support';
+import { emitPlayerEvent, getPlayer, pressText } from './support';
 
 const interview = buildInterviewItem({ durationSec: 420 });
 const path = `interviews/${interview.itemId}`;

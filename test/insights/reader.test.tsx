@@ -9,10 +9,11 @@ import {
   buildProblem,
   device,
   flushUpdates,
+  pressButton,
   renderApp,
 } from '../support';
 import type { Handlers } from '../support/api/types';
-import { openSegment, pressButton, pressText, renderInsightsTab } from './support';
+import { openSegment, pressText, renderInsightsTab } from './support';
 
 const post = buildBlogItem({
   title: 'My one-page CV',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { SavedInsight } from '../../src/services/api/types';
 import {
+  advanceTime,
   buildBlogItem,
   buildInterviewItem,
   buildNewsItem,
@@ -9,10 +10,11 @@ import {
   device,
   flushUpdates,
   openTab,
+  pressButton,
   renderApp,
 } from '../support';
 import { dragAndRelease } from '../support/cardStack';
-import { advanceTime, openSegment, pressButton, pressText } from './support';
+import { openSegment, pressText } from './support';
 
 async function openSavedInsights() {
   await openTab('Saved');

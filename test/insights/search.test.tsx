@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBlogItem, buildInterviewItem, buildJobSummary, buildNewsItem, device } from '../support';
-import { openSegment, pressButton, renderInsightsTab, searchInsights } from './support';
+import {
+  buildBlogItem,
+  buildInterviewItem,
+  buildJobSummary,
+  buildNewsItem,
+  device,
+  pressButton,
+} from '../support';
+import { openSegment, renderInsightsTab, searchInsights } from './support';
 
 const insights = [
   buildInterviewItem({ title: 'Negotiation for beginners' }),

@@ -1,8 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, openTab, renderApp, type RenderAppOptions } from '../support';
+import {
+  advanceTime,
+  flushUpdates,
+  openTab,
+  pressButton,
+  renderApp,
+  type RenderAppOptions,
+} from '../support';
 import type { FakeVideoPlayer } from '../support/fakeVideoPlayer';
-import { advanceTime } from '../support/jobSearch';
 
 const DEBOUNCE_DELAY_MS = 250;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildJobAlert, buildProblem } from '../support';
-import { pressButton, renderJobsTab, typeQuery } from '../support/jobSearch';
+import { buildJobAlert, buildProblem, pressButton } from '../support';
+import { renderJobsTab, typeQuery } from '../support/jobSearch';
 
 it('is absent until there is a query or a filter', async () => {
   await renderJobsTab();

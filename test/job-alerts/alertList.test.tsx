@@ -5,10 +5,10 @@ import {
   buildJobSummary,
   buildProblem,
   openTab,
+  pressButton,
   renderApp,
   type RenderAppOptions,
 } from '../support';
-import { pressButton } from '../support/jobSearch';
 
 const riskAlert = buildJobAlert({ search: { q: 'risk', kind: 'internship' }, newJobCount: 3 });
 

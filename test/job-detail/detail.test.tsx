@@ -11,10 +11,10 @@ import {
   device,
   flushUpdates,
   openTab,
+  pressButton,
   renderApp,
 } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
-import { pressButton } from '../support/jobSearch';
 
 const listedJob = buildJobSummary({ title: 'Risk Analyst' });
 const { description } = buildJob();

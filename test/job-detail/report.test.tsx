@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { device } from '../support';
+import { device, pressButton } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
-import { pressButton } from '../support/jobSearch';
 
 async function openReportForm() {
   const app = await renderJobDetail();

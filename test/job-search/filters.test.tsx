@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLocationSuggestion, type FakeApi, flushUpdates } from '../support';
-import { getSearchField, pressButton, renderJobsTab, typeQuery } from '../support/jobSearch';
+import { buildLocationSuggestion, type FakeApi, flushUpdates, pressButton } from '../support';
+import { getSearchField, renderJobsTab, typeQuery } from '../support/jobSearch';
 
 function getLastSearch(api: FakeApi) {
   return api.getRequests('GET /jobs').at(-1)?.query;

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { recentSearchAdded } from '../../src/store/recentSearchesSlice';
 import { rootReducer } from '../../src/store/rootReducer';
 import { userDataCleared } from '../../src/store/sessionSlice';
-import { buildJobSummary, openTab } from '../support';
-import { advanceTime, getSearchField, pressButton, renderJobsTab, typeQuery } from '../support/jobSearch';
+import { advanceTime, buildJobSummary, openTab, pressButton } from '../support';
+import { getSearchField, renderJobsTab, typeQuery } from '../support/jobSearch';
 
 async function submitQuery(query: string) {
   await typeQuery(query);

@@ -1,7 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildJobSummary, buildProblem, device, flushUpdates, pullToRefresh, scrollToEnd } from '../support';
-import { advanceTime, getSearchField, pressButton, renderJobsTab, typeQuery } from '../support/jobSearch';
+import {
+  advanceTime,
+  buildJobSummary,
+  buildProblem,
+  device,
+  flushUpdates,
+  pressButton,
+  pullToRefresh,
+  scrollToEnd,
+} from '../support';
+import { getSearchField, renderJobsTab, typeQuery } from '../support/jobSearch';
 
 const analystJob = buildJobSummary({ title: 'Risk Analyst' });
 const engineerJob = buildJobSummary({ title: 'Software Engineer' });

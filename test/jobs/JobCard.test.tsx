@@ -2,8 +2,15 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { JobSummary } from '../../src/services/api/types';
 import { lightColors } from '../../src/theme';
-import { buildApplication, buildJobSummary, device, getRelativeTimestamp } from '../support';
-import { advanceTime, pressButton, renderJobsTab } from '../support/jobSearch';
+import {
+  advanceTime,
+  buildApplication,
+  buildJobSummary,
+  device,
+  getRelativeTimestamp,
+  pressButton,
+} from '../support';
+import { renderJobsTab } from '../support/jobSearch';
 
 async function renderJobCard(overrides: Partial<JobSummary>) {
   const job = buildJobSummary(overrides);

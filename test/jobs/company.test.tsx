@@ -7,10 +7,10 @@ import {
   buildJobSummary,
   buildProblem,
   flushUpdates,
+  pressButton,
   renderApp,
   type RenderAppOptions,
 } from '../support';
-import { pressButton } from '../support/jobSearch';
 
 const COMPANY_FIELDS = { company: 'Fernway', companyId: 'fernway' };
 const openJob = buildJobSummary({ ...COMPANY_FIELDS, title: 'Marketing Intern' });

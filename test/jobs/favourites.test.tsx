@@ -1,9 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { buildFavourite, buildJobSummary, flushUpdates, openTab } from '../support';
+import { advanceTime, buildFavourite, buildJobSummary, flushUpdates, openTab, pressButton } from '../support';
 import { longPressJob } from '../support/jobCards';
-import { advanceTime, pressButton, renderJobsTab } from '../support/jobSearch';
+import { renderJobsTab } from '../support/jobSearch';
 
 const job = buildJobSummary({ title: 'Risk Analyst', company: 'Fernway', location: 'Leeds' });
 

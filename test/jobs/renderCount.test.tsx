@@ -1,9 +1,9 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { JobCardHeader } from '../../src/components/jobs/JobCardHeader';
-import { buildJobSummary } from '../support';
+import { advanceTime, buildJobSummary } from '../support';
 import { longPressJob } from '../support/jobCards';
-import { advanceTime, getSearchField, renderJobsTab } from '../support/jobSearch';
+import { getSearchField, renderJobsTab } from '../support/jobSearch';
 
 // JobCardHeader is not memoised, so it renders whenever its card does.
 jest.mock('../../src/components/jobs/JobCardHeader', () => ({ JobCardHeader: jest.fn(() => null) }));

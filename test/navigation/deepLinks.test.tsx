@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button, Text } from '../../src/components/ui';
 import { useSignOut } from '../../src/hooks/useSession';
@@ -7,7 +7,7 @@ import { screenLoaders } from '../../src/navigation/screenLoaders';
 import { useSaveProfileMutation } from '../../src/store/api/profileEndpoints';
 import { notificationPromptAnswered } from '../../src/store/cache/profileSlice';
 import { useAppDispatch } from '../../src/store/hooks';
-import { buildProfile, device, flushUpdates, renderApp } from '../support';
+import { buildProfile, device, pressButton, renderApp } from '../support';
 
 /** Shows its route, and has a button for each action that changes the route set. */
 function StubScreen() {
@@ -28,12 +28,6 @@ function StubScreen() {
 
 function getVisibleRoute() {
   return JSON.parse(screen.getByTestId('route').props.children);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-  await flushUpdates();
 }
 
 beforeAll(() => {

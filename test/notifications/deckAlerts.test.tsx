@@ -1,6 +1,6 @@
 import { buildDeckAlerts } from '../../src/utils/deckAlerts';
-import { pressButton, renderFromProfile, toggleSwitch } from '../profile/support';
-import { buildDeck, buildDeckCard, buildJobItem, renderApp } from '../support';
+import { renderFromProfile, toggleSwitch } from '../profile/support';
+import { buildDeck, buildDeckCard, buildJobItem, pressButton, renderApp } from '../support';
 import { setProcessTimeZone } from '../support/processTimeZone';
 
 beforeEach(() => setProcessTimeZone('Europe/London'));

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { createNativePushService } from '../../src/services/pushService';
 import { completeLastStep, renderLastStep } from '../onboarding/support';
-import { pressButton, renderFromProfile, returnToApp } from '../profile/support';
-import { buildFavourite, device, flushUpdates, renderApp, throwNetworkError } from '../support';
+import { renderFromProfile, returnToApp } from '../profile/support';
+import { buildFavourite, device, flushUpdates, pressButton, renderApp, throwNetworkError } from '../support';
 
 describe('the push token', () => {
   it('is registered once the permission is granted in the system settings', async () => {

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildDeck, buildDeckCard } from '../support';
+import { buildDeck, buildDeckCard, pressButton } from '../support';
 import {
   completeAboutStep,
   fillField,
   LOCATION_LABEL,
-  pressButton,
   renderLastStep,
   renderOnboarding,
   toggleTopics,

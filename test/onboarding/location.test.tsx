@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
-import { buildLocationSuggestion, flushUpdates } from '../support';
-import { fillField, LOCATION_LABEL, pressButton, renderLastStep, toggleTopics } from './support';
+import { buildLocationSuggestion, flushUpdates, pressButton } from '../support';
+import { fillField, LOCATION_LABEL, renderLastStep, toggleTopics } from './support';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2 },

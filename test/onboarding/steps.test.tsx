@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { buildProblem, TOPICS } from '../support';
+import { buildProblem, pressButton, TOPICS } from '../support';
 import {
   completeAboutStep,
   completeLastStep,
   fillField,
   LOCATION_LABEL,
-  pressButton,
   renderLastStep,
   renderOnboarding,
   toggleTopics,

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, renderApp, type RenderAppOptions } from '../support';
+import { flushUpdates, pressButton, renderApp, type RenderAppOptions } from '../support';
 
 export const LOCATION_LABEL = 'Where do you want to work?';
-
-export async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

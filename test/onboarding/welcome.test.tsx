@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
-import { buildProblem, renderApp } from '../support';
-import { pressButton } from './support';
+import { buildProblem, pressButton, renderApp } from '../support';
 
 it.each([
   ['Create account', 'create'],

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, toggleTopics } from '../onboarding/support';
-import { buildProblem, buildProfile, type RenderAppOptions } from '../support';
-import { pressButton, renderFromProfile } from './support';
+import { buildProblem, buildProfile, pressButton, type RenderAppOptions } from '../support';
+import { renderFromProfile } from './support';
 
 async function renderWithEditedName(options?: RenderAppOptions<object>) {
   const app = await renderFromProfile('Edit profile', options);

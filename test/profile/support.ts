@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { device, flushUpdates, openTab, renderApp, type RenderAppOptions } from '../support';
-import { pressButton } from '../support/jobSearch';
+import { device, flushUpdates, openTab, pressButton, renderApp, type RenderAppOptions } from '../support';
 
 export { pressButton };
 

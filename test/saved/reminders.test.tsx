@@ -3,7 +3,6 @@ import { act } from '@testing-library/react-native';
 import type { NotificationPermissionStatus } from '../../src/services/notificationPermissions';
 import { createAppStore } from '../../src/store/createAppStore';
 import { settingsChanged } from '../../src/store/settingsSlice';
-import { pressButton } from '../deck/support';
 import {
   buildApplication,
   buildDeck,
@@ -11,6 +10,7 @@ import {
   buildJobItem,
   device,
   flushUpdates,
+  pressButton,
   renderApp,
 } from '../support';
 import { setProcessTimeZone } from '../support/processTimeZone';

@@ -3,8 +3,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { JobCardHeader } from '../../src/components/jobs/JobCardHeader';
 import type { JobSummary } from '../../src/services/api/types';
 import { lightColors } from '../../src/theme';
-import { advanceTime, pressButton } from '../deck/support';
 import {
+  advanceTime,
   buildApplication,
   buildFavourite,
   buildJobSummary,
@@ -13,6 +13,7 @@ import {
   flushUpdates,
   getRelativeTimestamp,
   openTab,
+  pressButton,
   renderApp,
 } from '../support';
 import { dragAndRelease } from '../support/cardStack';

@@ -1,16 +1,11 @@
 import { createHash } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
-import { buildProblem, device, flushUpdates, getRelativeTimestamp, renderApp } from '../support';
+import { buildProblem, device, flushUpdates, getRelativeTimestamp, pressButton, renderApp } from '../support';
 import { createFakeTokenStorage } from '../support/fakeServices';
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
 
 function getAuthorizationParams() {
   const [url] = jest.mocked(openAuthSessionAsync).mock.calls[0];

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '../../src/components/ui';
 import { useFavouriteToggle } from '../../src/hooks/useFavourites';
@@ -10,6 +10,7 @@ import {
   buildProblem,
   device,
   flushUpdates,
+  pressButton,
   readStoredEntries,
   renderApp,
 } from '../support';
@@ -26,11 +27,6 @@ function SessionButtons() {
       <Button label="Delete account" onPress={useAccountDeletion().deleteAccount} />
     </>
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 async function readStoredText() {

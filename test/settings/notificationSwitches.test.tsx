@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { getSwitch, pressButton, renderFromProfile, returnToApp, toggleSwitch } from '../profile/support';
-import { buildProblem } from '../support';
+import { getSwitch, renderFromProfile, returnToApp, toggleSwitch } from '../profile/support';
+import { buildProblem, pressButton } from '../support';
 
 function countCheckedSwitches() {
   return screen.queryAllByRole('switch', { checked: true }).length;

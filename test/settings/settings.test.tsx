@@ -1,8 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { pressButton, renderFromProfile } from '../profile/support';
-import { buildJobSummary, buildProblem, device, openTab, renderApp, writeStoredSlice } from '../support';
+import { renderFromProfile } from '../profile/support';
+import {
+  buildJobSummary,
+  buildProblem,
+  device,
+  openTab,
+  pressButton,
+  renderApp,
+  writeStoredSlice,
+} from '../support';
 import { longPressJob } from '../support/jobCards';
 
 async function openSettings() {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, openTab, renderApp, type RenderAppOptions } from './renderApp';
+import { advanceTime, openTab } from './interactions';
+import { renderApp, type RenderAppOptions } from './renderApp';
 
 const DEBOUNCE_DELAY_MS = 250;
 
@@ -10,16 +11,6 @@ export async function renderJobsTab(options?: RenderAppOptions<object>, now = Da
   const app = await renderApp(options);
   await openTab('Jobs');
   return app;
-}
-
-export async function advanceTime(durationMs: number) {
-  act(() => jest.advanceTimersByTime(durationMs));
-  await flushUpdates();
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
 }
 
 export function getSearchField() {

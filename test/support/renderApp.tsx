@@ -1,8 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { App } from '../../App';
-import type { TabParamList } from '../../src/navigation/types';
 import type { NotificationPermissionStatus } from '../../src/services/notificationPermissions';
 import type { Services } from '../../src/services/services';
 import { dismissToast } from '../../src/services/toast';
@@ -71,20 +70,4 @@ export async function renderApp<Overrides extends Partial<Services> = object>({
   }
 
   return { api, services, relaunchApp };
-}
-
-export async function openTab(name: keyof TabParamList) {
-  fireEvent.press(await screen.findByTestId(`tab-${name}`));
-  await flushUpdates();
-  await flushUpdates();
-}
-
-export async function pullToRefresh(listTestId: string) {
-  act(() => void screen.getByTestId(listTestId).props.refreshControl.props.onRefresh());
-  await flushUpdates();
-}
-
-export async function scrollToEnd(listTestId: string) {
-  fireEvent(screen.getByTestId(listTestId), 'endReached');
-  await flushUpdates();
 }

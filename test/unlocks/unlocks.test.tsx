@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Unlock } from '../../src/services/api/types';
-import { pressButton, renderFromProfile } from '../profile/support';
+import { renderFromProfile } from '../profile/support';
 import {
   buildProblem,
   buildProfile,
@@ -9,6 +9,7 @@ import {
   type FakeApi,
   flushUpdates,
   openTab,
+  pressButton,
   renderApp,
   type RenderAppOptions,
 } from '../support';

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
-import {
-  advanceSeconds,
-  getTile,
-  openProfile,
-  openRecorder,
-  pressButton,
-  recordVideo,
-  startRecording,
-} from './support';
+import { pressButton } from '../support';
+import { advanceSeconds, getTile, openProfile, openRecorder, recordVideo, startRecording } from './support';
 
 it('acceptance 7: recording ends at 60 seconds and the preview opens', async () => {
   await openRecorder();

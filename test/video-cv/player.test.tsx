@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 
-import { buildProblem, buildVideoCv } from '../support';
-import { getTile, openProfile, pressButton } from './support';
+import { buildProblem, buildVideoCv, pressButton } from '../support';
+import { getTile, openProfile } from './support';
 
 function openProfileWithVideo() {
   return openProfile({ data: { videoCvs: [buildVideoCv()] } });

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { estimateSpeakingTimeSec } from '../../src/utils/videoPrompts';
-import { flushUpdates, openTab } from '../support';
-import { advanceSeconds, openRecorder, pressButton, startRecording } from './support';
+import { flushUpdates, openTab, pressButton } from '../support';
+import { advanceSeconds, openRecorder, startRecording } from './support';
 
 async function selectMode(name: string) {
   await pressButton('Prompts and script');

@@ -2,16 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useVideoPlayer } from 'expo-video';
 
-import { device, flushUpdates } from '../support';
-import {
-  advanceSeconds,
-  getTile,
-  openProfile,
-  openRecorder,
-  pressButton,
-  recordVideo,
-  startRecording,
-} from './support';
+import { device, flushUpdates, pressButton } from '../support';
+import { advanceSeconds, getTile, openProfile, openRecorder, recordVideo, startRecording } from './support';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import type { VideoCv } from '../../src/services/api/types';
 import {
@@ -7,6 +7,7 @@ import {
   type FakeApi,
   flushUpdates,
   openTab,
+  pressButton,
   renderApp,
   type RenderAppOptions,
   throwNetworkError,
@@ -68,12 +69,6 @@ export function addUploadHandlers(api: FakeApi) {
 
 export async function advanceSeconds(durationSec: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
-  await flushUpdates();
-}
-
-export async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
   await flushUpdates();
 }
 

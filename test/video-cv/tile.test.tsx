@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile, buildVideoCv, device, openTab } from '../support';
-import { advanceSeconds, getTile, openProfile, openRecorder, pressButton, recordVideo } from './support';
+import { buildProfile, buildVideoCv, device, openTab, pressButton } from '../support';
+import { advanceSeconds, getTile, openProfile, openRecorder, recordVideo } from './support';
 
 async function uploadReplacement() {
   const app = await openProfile({ data: { videoCvs: [buildVideoCv({ durationSec: 58 })] } });
