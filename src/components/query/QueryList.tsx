@@ -8,6 +8,9 @@ import { scrollContentStyle, spacing } from '../../theme';
 import { NextPageFooter } from '../ui';
 import { QueryView } from './QueryView';
 
+/** About one screen of rows. FlatList's default of 10 delays the first frame. */
+const INITIAL_ROW_COUNT = 5;
+
 interface QueryListProps<Item> extends Pick<FlatListProps<Item>, 'contentContainerStyle' | 'testID'> {
   query: ListQueryState<Item>;
   /** Completes "We couldn’t load …", such as "jobs" or "your feed". */
@@ -68,6 +71,7 @@ export function QueryList<Item>({
           {...listProps}
           ref={listRef}
           data={items}
+          initialNumToRender={INITIAL_ROW_COUNT}
           renderItem={({ item, index }) => renderItem(item, index)}
           contentContainerStyle={contentStyle}
           keyboardDismissMode="on-drag"
