@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { toApiError } from '../services/api/apiError';
+import { isNotFoundError } from '../services/api/apiError';
 import type { Interview } from '../services/api/types';
 import { useGetInterviewQuery } from '../store/api/insightEndpoints';
 import { useAppDispatch } from '../store/hooks';
@@ -11,7 +11,7 @@ import type { QueryState } from './queryState';
 export function useInterview(interviewId: string): QueryState<Interview> {
   const dispatch = useAppDispatch();
   const query = useGetInterviewQuery(interviewId);
-  const isWithdrawn = toApiError(query.error).status === 404;
+  const isWithdrawn = isNotFoundError(query.error);
 
   useEffect(() => {
     if (isWithdrawn) dispatch(playbackProgressDeleted(interviewId));

@@ -6,13 +6,13 @@ import { QueryView } from '../components/query';
 import { BackHeader, ContentScrollView, EmptyState, Screen } from '../components/ui';
 import { useJobDetail } from '../hooks/useJobDetail';
 import type { RootScreenProps } from '../navigation/types';
-import { toApiError } from '../services/api/apiError';
+import { isNotFoundError } from '../services/api/apiError';
 
 export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>): ReactElement {
   const { jobId, summary } = route.params;
   const jobQuery = useJobDetail(jobId, summary);
 
-  if (jobQuery.data && toApiError(jobQuery.error).status !== 404) {
+  if (jobQuery.data && !isNotFoundError(jobQuery.error)) {
     // A deep link can replace the job on this screen; the key resets the sheets and the scroll position.
     return <JobPage key={jobId} job={jobQuery.data} query={jobQuery} />;
   }

@@ -17,7 +17,7 @@ import { DarkScreenScope } from '../components/video-cv/DarkScreenScope';
 import { DeleteVideoCvButton } from '../components/video-cv/DeleteVideoCvButton';
 import { PortraitVideo } from '../components/video-cv/PortraitVideo';
 import type { RootScreenProps } from '../navigation/types';
-import { toApiError } from '../services/api/apiError';
+import { isNotFoundError } from '../services/api/apiError';
 import { useGetVideoCvQuery } from '../store/api/videoCvEndpoints';
 import { useAppSelector } from '../store/hooks';
 import { selectVideoUpload } from '../store/video-cv/uploadSlice';
@@ -27,7 +27,7 @@ export function VideoCvPlayerScreen({ navigation, route }: RootScreenProps<'Vide
   const { videoCvId } = route.params;
   const videoQuery = useGetVideoCvQuery(videoCvId);
   const hasUpload = useAppSelector((state) => selectVideoUpload(state) !== null);
-  const isNotFound = toApiError(videoQuery.error).status === 404;
+  const isNotFound = isNotFoundError(videoQuery.error);
   const openRecorder = (): void => navigation.replace('VideoCvRecorder');
 
   const deleteButton = <DeleteVideoCvButton videoCvId={videoCvId} onDeleted={navigation.goBack} />;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { QueryState } from '../../hooks/queryState';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { toApiError } from '../../services/api/apiError';
+import { isNotFoundError } from '../../services/api/apiError';
 import type { InsightItem, InsightKey } from '../../services/api/types';
 import { QueryView } from '../query';
 import { BackHeader, Screen } from '../ui';
@@ -28,7 +28,7 @@ export function InsightDetailLayout<Insight extends InsightItem>({
   children,
 }: InsightDetailLayoutProps<Insight>): ReactElement {
   const navigation = useRootNavigation();
-  const isAvailable = toApiError(query.error).status !== 404;
+  const isAvailable = !isNotFoundError(query.error);
   const noun = INSIGHT_NOUNS[insightKey.itemType];
 
   return (

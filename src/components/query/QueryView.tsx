@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { hasQueryFailed, type QueryState } from '../../hooks/queryState';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { toApiError } from '../../services/api/apiError';
+import { isNotFoundError } from '../../services/api/apiError';
 import { spacing } from '../../theme';
 import { ContentScrollView, ErrorState } from '../ui';
 import { QueryNotice } from './QueryNotice';
@@ -34,7 +34,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   const isOnline = useIsOnline();
 
-  if (notFoundState && toApiError(query.error).status === 404) return notFoundState;
+  if (notFoundState && isNotFoundError(query.error)) return notFoundState;
 
   if (query.data === undefined) {
     if (!hasQueryFailed(query)) return skeleton;

@@ -24,6 +24,10 @@ export function toApiError(error: unknown): ApiError {
   return { kind, message, status, code };
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return toApiError(error).status === 404;
+}
+
 export function getErrorMessage(error: unknown): string {
   const { kind, status } = toApiError(error);
   if (kind === 'network') return 'Check your connection and try again.';

@@ -1,5 +1,5 @@
 import type { ApiClient, ApiRequest } from '../../services/api/apiClient';
-import { toApiError } from '../../services/api/apiError';
+import { isNotFoundError } from '../../services/api/apiError';
 import { encodePath } from '../../services/api/encodePath';
 import { type Change, getImpliedChange } from './changes';
 
@@ -32,7 +32,7 @@ export async function sendChange(apiClient: ApiClient, change: Change): Promise<
   try {
     await apiClient.sendRequest(buildRequest(change));
   } catch (error) {
-    if (change.type !== 'saveCardState' || toApiError(error).status !== 404) throw error;
+    if (change.type !== 'saveCardState' || !isNotFoundError(error)) throw error;
     // A rebuild replaced the card while its swipe was queued. The item is still to be saved or removed.
     const impliedChange = getImpliedChange(change);
     if (impliedChange) await sendChange(apiClient, impliedChange);
