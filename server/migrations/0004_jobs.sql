@@ -10,7 +10,7 @@ CREATE TABLE jobs (
   id text PRIMARY KEY,
   company_id text NOT NULL REFERENCES companies,
   posted_at timestamptz(3) NOT NULL,
-  -- When the job was first published to this server.
+  -- When the job was first published to this server, or last reopened.
   arrived_at timestamptz(3) NOT NULL,
   deadline date,
   closes_at timestamptz(3),

@@ -1,5 +1,6 @@
 import type { Queryable } from '../database/pool.ts';
 import type { JobRow } from './job-row.ts';
+import { buildOpenCondition } from './job-sql.ts';
 
 const UPDATED_COLUMNS: (keyof JobRow)[] = [
   'company_id',
@@ -35,7 +36,7 @@ export async function listDuplicateKeys(database: Queryable, jobIds: string[]): 
   return rows.map((row) => row.duplicateKey);
 }
 
-/** Returns the IDs of new and changed jobs. An unchanged job is not written again. */
+/** Returns the IDs of new and changed jobs. A reopened job arrives again, so job alerts count it. */
 export async function upsertJobs(database: Queryable, jobRows: JobRow[], now: Date): Promise<string[]> {
   const columns = UPDATED_COLUMNS.join(', ');
   const oldValues = UPDATED_COLUMNS.map((column) => `jobs.${column}`).join(', ');
@@ -43,7 +44,9 @@ export async function upsertJobs(database: Queryable, jobRows: JobRow[], now: Da
   const { rows } = await database.query<{ id: string }>(
     `INSERT INTO jobs (id, arrived_at, ${columns})
      SELECT id, $2, ${columns} FROM json_populate_recordset(NULL::jobs, $1)
-     ON CONFLICT (id) DO UPDATE SET (${columns}) = (${newValues})
+     ON CONFLICT (id) DO UPDATE
+     SET (${columns}) = (${newValues}),
+         arrived_at = CASE WHEN ${buildOpenCondition('$2')} THEN jobs.arrived_at ELSE $2 END
      WHERE (${oldValues}) IS DISTINCT FROM (${newValues})
      RETURNING id`,
     [JSON.stringify(jobRows), now],

@@ -36,7 +36,8 @@ export function resolveJobLocation(
   text: string,
   publishedCountryCode?: string | null,
 ): JobLocation {
-  const countryCode = publishedCountryCode?.toUpperCase() || null;
+  // Intl.Locale canonicalises the case and aliases such as UK.
+  const countryCode = (publishedCountryCode && new Intl.Locale(`und-${publishedCountryCode}`).region) || null;
   const { locations, isRemote, unresolvedWords } = parseLocation(gazetteer, text, countryCode);
   const publishedCountry = countryCode && gazetteer.countriesById.get(countryCode);
   if (locations.length === 0 && publishedCountry) locations.push(publishedCountry);

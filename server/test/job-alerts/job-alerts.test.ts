@@ -34,6 +34,15 @@ it('does not count a job that is republished after the alert was created', async
   expect(await listAlerts()).toMatchObject([{ newJobCount: 0 }]);
 });
 
+it('counts a job that is reopened after the alert was created', async () => {
+  const job = await publishJob({ title: 'Risk Analyst', status: 'closed' });
+  const { listAlerts } = await createAlert({ q: 'analyst' });
+
+  await publishJob({ ...job, status: 'open' });
+
+  expect(await listAlerts()).toMatchObject([{ newJobCount: 1 }]);
+});
+
 it("does not count a hidden company's jobs", async () => {
   const { client, listAlerts } = await createAlert({ q: 'analyst' });
   const job = await publishJob({ title: 'Risk Analyst' });

@@ -80,6 +80,10 @@ describe('a job location', () => {
     expect(resolveJobLocation(gazetteer, 'Remote', 'DE').keys).toEqual(['country:DE', 'remote', 'remote:DE']);
   });
 
+  it('reads the country code UK as GB', () => {
+    expect(resolveJobLocation(gazetteer, 'Remote', 'uk').countryCode).toBe('GB');
+  });
+
   it('has one identity for two spellings', () => {
     expect(resolveJobLocation(gazetteer, 'Palo Alto, CA').identity).toBe(
       resolveJobLocation(gazetteer, 'PALO ALTO, California').identity,
