@@ -9,7 +9,6 @@ import { useProfile } from '../../hooks/useProfile';
 import { useSavedInsights } from '../../hooks/useSavedInsights';
 import { useTopics } from '../../hooks/useTopics';
 import { useMarkAnnouncedUnlocksSeen } from '../../hooks/useUnlocks';
-import { useListJobsInfiniteQuery } from '../../store/api/jobEndpoints';
 
 /** Work that belongs to no screen. It runs while the tabs exist, so its hooks can navigate. */
 export function SignedInEffects(): null {
@@ -20,8 +19,6 @@ export function SignedInEffects(): null {
   useFavourites();
   useSavedInsights();
   useApplications();
-  // Prefetches the Jobs tab's first page.
-  useListJobsInfiniteQuery({});
 
   useNotificationPermissionSync();
   useNotificationEvents();
