@@ -15,7 +15,6 @@ import {
 } from './support';
 
 const getTopCard = (page: Page) => page.getByTestId('top-card');
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function getCards(user: User) {
   return (await user.sendRequest<Deck>('GET', '/deck')).cards;

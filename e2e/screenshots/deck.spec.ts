@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { Deck } from '../../src/services/api/types';
 import {
   captureScreen,
@@ -15,8 +14,6 @@ import {
   relaunchApp,
   test,
 } from '../support';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('each card type, then the end of the deck', async ({ page, user }) => {
   const { cards } = await user.sendRequest<Deck>('GET', '/deck');

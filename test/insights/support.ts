@@ -1,18 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  flushUpdates,
-  openTab,
-  pressButton,
-  renderApp,
-  type RenderAppOptions,
-} from '../support';
+import { advanceTime, flushUpdates, openTab, renderApp, type RenderAppOptions } from '../support';
 import type { FakeVideoPlayer } from '../support/fakeVideoPlayer';
 
 const DEBOUNCE_DELAY_MS = 250;
-
-export { advanceTime, pressButton } from '../support/jobSearch';
 
 export async function renderInsightsTab(options?: RenderAppOptions<object>) {
   const app = await renderApp(options);

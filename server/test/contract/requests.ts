@@ -59,9 +59,8 @@ export function sendSampleRequest(operation: Operation, options: RequestOptions 
   const path = operation.path.replace(/{(\w+)}/g, (_match, name) =>
     encodeURIComponent(formatParameter(input.path[name])),
   );
-  const test = request(app)
-    [operation.method](`${path}?${encodeForm(input.query)}`)
-    .set(options.headers ?? {});
+  const test = request(app)[operation.method](`${path}?${encodeForm(input.query)}`);
+  test.set(options.headers ?? {});
   if (!operation.contentType) return test;
 
   const isForm = operation.contentType === 'application/x-www-form-urlencoded';
