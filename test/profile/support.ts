@@ -2,8 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { device, flushUpdates, openTab, pressButton, renderApp, type RenderAppOptions } from '../support';
 
-export { pressButton };
-
 /** Opens the Profile tab, then the screen behind its button `name`. */
 export async function renderFromProfile(name: string | RegExp, options?: RenderAppOptions<object>) {
   const app = await renderApp(options);
