@@ -120,6 +120,7 @@ export interface ArrivalRange {
   limit: number;
 }
 
+/** Given the value of $3, the planner overestimates a long list of locations and scans every document. */
 export async function countArrivedMatches(
   database: Queryable,
   { viewer, conditions, postedSince }: MatchCriteria,
@@ -131,7 +132,7 @@ export async function countArrivedMatches(
        SELECT FROM job_search_documents AS documents
        JOIN jobs ON jobs.id = documents.job_id
        WHERE ${buildListedCondition('$2')} AND ${buildNotHiddenCondition('$1')}
-         AND lexemes @@ $3::tsquery AND (lexemes @@ $4::tsquery) IS TRUE
+         AND lexemes @@ (SELECT $3::tsquery) AND (lexemes @@ $4::tsquery) IS TRUE
          AND documents.posted_at >= $5
          AND documents.arrived_at > $6 AND documents.arrived_at <= $7
        LIMIT $8
