@@ -177,6 +177,7 @@ test('Company', async ({ page, user }) => {
   await captureScreen(page, 'company/error');
 
   await user.setFaults({ serverErrorPath: null });
+  await user.sendRequest('DELETE', `/hidden-companies/${job.companyId}`);
   await page.route(/\/jobs\?companyId=/, () => {});
   await openCompany(page, user, job);
   await getButton(page, 'Read more').waitFor();
