@@ -17,7 +17,8 @@ interface InsightSearch {
 }
 
 // Every word matches by its stem; the last may instead match as a prefix.
-const TEXT_QUERY_SQL = `(
+// The subquery hides the value from the planner, which overestimates a prefix and then reads every row.
+const TEXT_QUERY_SQL = `(SELECT
   plainto_tsquery('english', $1) &&
   (plainto_tsquery('english', $2) || to_tsquery('simple', quote_literal($2) || ':*'))
 )`;
