@@ -13,6 +13,9 @@ Appearance.setColorScheme = (colorScheme) => {
   document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
 };
 
+// The browser's own image drag would cancel a swipe made with a mouse.
+document.addEventListener('dragstart', (event) => event.preventDefault());
+
 export function createBrowserServices(): DevServices {
   return {
     apiUrl: devSettings.apiUrl,
