@@ -2,6 +2,9 @@ import moment from 'moment';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+/** setTimeout overflows after about 25 days. */
+const MAX_DELAY_MS = 2 ** 31 - 1;
+
 /**
  * Returns the current time in milliseconds. It updates when `timestamp` passes, when the app returns to the
  * foreground, and on the hour, so that text such as "today" stays true.
@@ -11,17 +14,18 @@ export function useNow(timestamp?: string | null): number {
 
   useEffect(() => {
     const nextHour = moment(now).startOf('hour').add(1, 'hour').valueOf();
-    const time = timestamp ? Date.parse(timestamp) : nextHour;
-    const updateTime = time > now ? Math.min(time, nextHour) : nextHour;
+    const updateTimes = timestamp ? [nextHour, Date.parse(timestamp)] : [nextHour];
 
-    // A timer can fire slightly early.
-    const timeout = setTimeout(() => setNow(Math.max(Date.now(), updateTime)), updateTime - Date.now());
+    const timeouts = updateTimes
+      .filter((time) => time > now && time - now <= MAX_DELAY_MS)
+      // A timer can fire slightly early.
+      .map((time) => setTimeout(() => setNow(Math.max(Date.now(), time)), time - Date.now()));
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') setNow(Date.now());
     });
 
     return () => {
-      clearTimeout(timeout);
+      timeouts.forEach((timeout) => clearTimeout(timeout));
       subscription.remove();
     };
   }, [now, timestamp]);
