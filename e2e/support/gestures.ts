@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 
 const SWIPE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
+const RELEASE_DELAY_MS = 200;
 const LONG_PRESS_DURATION_MS = 900;
 const DIRECTION_VECTORS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] };
 
@@ -34,6 +35,8 @@ export async function startTouch(target: Locator) {
 export async function swipe(target: Locator, direction: keyof typeof DIRECTION_VECTORS, distance = 180) {
   const touch = await startTouch(target);
   await touch.drag(direction, distance);
+  // Releasing a moving finger starts a fling, during which Chromium sends no click for the next tap.
+  await sleep(RELEASE_DELAY_MS);
   await touch.release();
 }
 
