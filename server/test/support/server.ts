@@ -55,6 +55,8 @@ export async function runTasks(overrides: Partial<Dependencies> = {}) {
     pgPool: database,
     taskList: createTaskList({ ...dependencies, ...overrides }),
     noHandleSignals: true,
+    // runOnce waits for the tasks' outcomes to be recorded only when it batches them.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createTaskLogger(logger),
   });
   const { rows } = await database.query(
