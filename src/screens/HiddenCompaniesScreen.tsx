@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { HiddenCompanyRow, HiddenCompanySkeleton } from '../components/hidden-companies/HiddenCompanyRow';
+import { HiddenCompanyRow } from '../components/hidden-companies/HiddenCompanyRow';
 import { QueryList } from '../components/query';
-import { BackHeader, EmptyState, Screen, Text } from '../components/ui';
+import { BackHeader, EmptyState, RowListSkeleton, Screen, Text } from '../components/ui';
 import type { RootScreenProps } from '../navigation/types';
 import { useListHiddenCompaniesQuery } from '../store/api/companyEndpoints';
 
@@ -17,7 +17,7 @@ export function HiddenCompaniesScreen({ navigation }: RootScreenProps<'HiddenCom
         query={companiesQuery}
         contentName="your hidden companies"
         offlineMessage="Offline. Reconnect to unhide a company."
-        skeleton={<HiddenCompanySkeleton />}
+        skeleton={<RowListSkeleton label="Loading companies" />}
         header={
           companiesQuery.data?.length ? (
             <Text variant="caption" color="textSecondary">

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { JobAlertRow } from '../components/job-alerts/JobAlertRow';
-import { JobAlertSkeleton } from '../components/job-alerts/JobAlertSkeleton';
 import { QueryList } from '../components/query';
-import { BackHeader, EmptyState, Screen, Text } from '../components/ui';
+import { BackHeader, EmptyState, RowListSkeleton, Screen, Text } from '../components/ui';
 import { MAX_JOB_ALERT_COUNT } from '../hooks/useJobAlerts';
 import { useTopics } from '../hooks/useTopics';
 import type { RootScreenProps } from '../navigation/types';
@@ -21,7 +20,8 @@ export function JobAlertsScreen({ navigation }: RootScreenProps<'JobAlerts'>): R
         testID="job-alert-list"
         query={alertsQuery}
         contentName="your alerts"
-        skeleton={<JobAlertSkeleton />}
+        offlineMessage="Offline. Reconnect to change your alerts."
+        skeleton={<RowListSkeleton label="Loading alerts" />}
         header={
           alertCount > 0 ? (
             <Text variant="caption" color="textSecondary">

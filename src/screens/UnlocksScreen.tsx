@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { QueryList } from '../components/query';
-import { BackHeader, Banner, Screen, Text } from '../components/ui';
+import { BackHeader, Banner, RowListSkeleton, Screen, Text } from '../components/ui';
 import { NoUnlocksState } from '../components/unlocks/NoUnlocksState';
-import { UnlockListSkeleton } from '../components/unlocks/UnlockListSkeleton';
 import { UnlockRow } from '../components/unlocks/UnlockRow';
 import { useProfile } from '../hooks/useProfile';
 import { useUnlocksVisit } from '../hooks/useUnlocks';
@@ -39,7 +38,7 @@ export function UnlocksScreen({ navigation }: RootScreenProps<'Unlocks'>): React
         query={query}
         contentName="your unlocks"
         offlineMessage="Offline. New unlocks will appear later."
-        skeleton={<UnlockListSkeleton />}
+        skeleton={<RowListSkeleton label="Loading unlocks" />}
         header={renderHeader()}
         emptyState={<NoUnlocksState hasVideoCv={Boolean(profile?.videoCvId)} />}
         keyExtractor={(unlock) => unlock.id}

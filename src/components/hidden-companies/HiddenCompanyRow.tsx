@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCompanyHiding } from '../../hooks/useCompanyHiding';
 import type { HiddenCompany } from '../../services/api/types';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/dateFormatting';
-import { Card, CompanyLogo, Skeleton, SkeletonGroup, Text, TextLink } from '../ui';
-
-const LOGO_SIZE = 44;
-const SKELETON_NAME_WIDTHS = ['60%', '75%', '45%'] as const;
+import { Card, CompanyLogo, Text, TextLink } from '../ui';
 
 export const HiddenCompanyRow = memo(function HiddenCompanyRow({
   companyId,
@@ -20,7 +17,7 @@ export const HiddenCompanyRow = memo(function HiddenCompanyRow({
 
   return (
     <Card style={styles.card}>
-      <CompanyLogo name={companyName} logoUrl={companyLogoUrl} size={LOGO_SIZE} />
+      <CompanyLogo name={companyName} logoUrl={companyLogoUrl} />
       <View style={styles.text}>
         <Text variant="cardTitle" numberOfLines={3}>
           {companyName}
@@ -40,25 +37,7 @@ export const HiddenCompanyRow = memo(function HiddenCompanyRow({
   );
 });
 
-export function HiddenCompanySkeleton(): ReactElement {
-  return (
-    <SkeletonGroup label="Loading companies" style={styles.skeletonList}>
-      {SKELETON_NAME_WIDTHS.map((nameWidth) => (
-        <Card key={nameWidth} style={styles.card}>
-          <Skeleton width={LOGO_SIZE} height={LOGO_SIZE} radius={radii.tile} />
-          <View style={styles.skeletonText}>
-            <Skeleton width={nameWidth} height={16} />
-            <Skeleton width="40%" height={12} />
-          </View>
-        </Card>
-      ))}
-    </SkeletonGroup>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  skeletonList: { gap: spacing.md },
-  skeletonText: { flex: 1, gap: spacing.sm },
 });

@@ -34,6 +34,7 @@ export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
 export { RadioCardGroup, type RadioOption } from './RadioCardGroup';
 export { RetryBanner } from './RetryBanner';
+export { RowListSkeleton } from './RowListSkeleton';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
