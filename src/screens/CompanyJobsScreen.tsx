@@ -33,7 +33,7 @@ export function CompanyJobsScreen({ navigation, route }: RootScreenProps<'Compan
         }
         emptyState={
           isHidden ? (
-            <HiddenCompanyState companyId={companyId} />
+            <HiddenCompanyState companyId={companyId} companyName={name ?? 'This company'} />
           ) : (
             <EmptyState
               icon="briefcase"

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../services/api/apiError';
-import { showToast } from '../../services/toast';
-import { useUnhideCompanyMutation } from '../../store/api/companyEndpoints';
+import { useCompanyHiding } from '../../hooks/useCompanyHiding';
 import { EmptyState } from '../ui';
 
-export function HiddenCompanyState({ companyId }: { companyId: string }): ReactElement {
-  const [unhideCompany, { isLoading }] = useUnhideCompanyMutation();
+interface HiddenCompanyStateProps {
+  companyId: string;
+  companyName: string;
+}
 
-  async function showCompany(): Promise<void> {
-    const { error } = await unhideCompany(companyId);
-    if (error) showToast(getErrorMessage(error));
-  }
+export function HiddenCompanyState({ companyId, companyName }: HiddenCompanyStateProps): ReactElement {
+  const { isSubmitting, setIsHidden } = useCompanyHiding(companyId, companyName);
 
   return (
     <EmptyState
@@ -19,7 +17,7 @@ export function HiddenCompanyState({ companyId }: { companyId: string }): ReactE
       secondaryIcon="business"
       title="You’ve hidden this company"
       message="You don’t see its jobs, and its recruiters can’t see your profile."
-      action={{ label: 'Show company again', isSubmitting: isLoading, onPress: showCompany }}
+      action={{ label: 'Show company again', isSubmitting, onPress: () => setIsHidden(false) }}
     />
   );
 }
