@@ -6,7 +6,7 @@ import { CardStackSkeleton } from '../components/deck/CardStackSkeleton';
 import { ContentCard } from '../components/deck/ContentCard';
 import { NewsSwipeEndState } from '../components/insights/NewsSwipeEndState';
 import { QueryView } from '../components/query';
-import { BackHeader, Screen } from '../components/ui';
+import { BackHeader, getAlternatingGradients, Screen } from '../components/ui';
 import { useNewsSwipe } from '../hooks/useNewsSwipe';
 import { useOpenContentItem } from '../hooks/useOpenContentItem';
 import type { RootScreenProps } from '../navigation/types';
@@ -15,6 +15,7 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
   const q = route.params?.q;
   const { newsQuery, stack } = useNewsSwipe(q);
   const openContentItem = useOpenContentItem();
+  const gradientsByItemId = getAlternatingGradients(newsQuery.data ?? []);
 
   return (
     <Screen>
@@ -32,7 +33,9 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
           {() => (
             <CardStack
               {...stack}
-              renderCard={(article) => <ContentCard content={article} />}
+              renderCard={(article) => (
+                <ContentCard content={article} gradient={gradientsByItemId.get(article.itemId)} />
+              )}
               endState={
                 <NewsSwipeEndState
                   query={newsQuery}

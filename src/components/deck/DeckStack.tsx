@@ -16,7 +16,7 @@ interface DeckStackProps {
 
 export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
   const { query, cards, swipeCard, undoSwipe, openCard } = deck;
-  const gradients = getAlternatingGradients(cards.map(({ itemId }) => itemId));
+  const gradientsByItemId = getAlternatingGradients(cards);
   useImagePrefetch(query.data?.items);
 
   return (
@@ -31,7 +31,7 @@ export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
           swipes={swipes}
           keyExtractor={(card) => card.id}
           renderCard={(card) => (
-            <ContentCard content={card} reason={card.reason} gradient={gradients[cards.indexOf(card)]} />
+            <ContentCard content={card} reason={card.reason} gradient={gradientsByItemId.get(card.itemId)} />
           )}
           endState={<DeckEndState swipes={swipes} onUndo={undoSwipe} onOpenFeed={onOpenFeed} />}
           onSwipe={swipeCard}

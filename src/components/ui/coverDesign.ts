@@ -57,17 +57,18 @@ function getItemGradient(itemId: string): GradientName {
   return selectBySeed(GRADIENT_NAMES, `gradient:${itemId}`);
 }
 
-/** Returns each item's own gradient, or another one where it would repeat that of the previous item. */
-export function getAlternatingGradients(itemIds: readonly string[]): GradientName[] {
-  const gradientNames: GradientName[] = [];
-  for (const itemId of itemIds) {
+/** Maps each `itemId` to its own gradient, or to another one where it would repeat that of the previous item. */
+export function getAlternatingGradients(items: readonly { itemId: string }[]): Map<string, GradientName> {
+  const gradientsByItemId = new Map<string, GradientName>();
+  let previousGradient: GradientName | undefined;
+  for (const { itemId } of items) {
     const itemGradient = getItemGradient(itemId);
-    const allowedGradients = GRADIENT_NAMES.filter((gradient) => gradient !== gradientNames.at(-1));
-    gradientNames.push(
-      allowedGradients.includes(itemGradient) ? itemGradient : selectBySeed(allowedGradients, itemId),
-    );
+    const otherGradients = GRADIENT_NAMES.filter((name) => name !== itemGradient);
+    const gradient = itemGradient === previousGradient ? selectBySeed(otherGradients, itemId) : itemGradient;
+    gradientsByItemId.set(itemId, gradient);
+    previousGradient = gradient;
   }
-  return gradientNames;
+  return gradientsByItemId;
 }
 
 /** The topic selects the icons; `itemId` selects their order, the layout and the default `gradient`. */
