@@ -1,4 +1,5 @@
 import type { Queryable } from '../database/pool.ts';
+import { listAbbreviations } from './abbreviations.ts';
 import type { InsightRecord } from './insight-records.ts';
 import type { InsightKey } from './repository.ts';
 import { splitSearchWords } from './search-words.ts';
@@ -9,6 +10,8 @@ export async function upsertInsights(database: Queryable, records: InsightRecord
     ...record,
     titleWords: splitSearchWords(titleText).join(' '),
     allWords: splitSearchWords([titleText, otherText, ...record.summaryFields.topics].join(' ')).join(' '),
+    titleAbbreviations: listAbbreviations(titleText),
+    allAbbreviations: listAbbreviations(`${titleText} ${otherText}`),
   }));
   // Stems match word forms; the unstemmed words match a partly typed word that is longer than its stem.
   // Ordering by ID makes concurrent batches lock rows in the same order.
@@ -16,11 +19,14 @@ export async function upsertInsights(database: Queryable, records: InsightRecord
     `INSERT INTO insights
        (item_type, id, topics, category, published_at, summary_fields, detail_fields, title_terms, all_terms)
      SELECT "itemType", id, topics, category, "publishedAt", "summaryFields", "detailFields",
-            strip(to_tsvector('english', "titleWords") || to_tsvector('simple', "titleWords")),
+            strip(to_tsvector('english', "titleWords") || to_tsvector('simple', "titleWords"))
+              || array_to_tsvector("titleAbbreviations"),
             strip(to_tsvector('english', "allWords") || to_tsvector('simple', "allWords"))
+              || array_to_tsvector("allAbbreviations")
      FROM json_to_recordset($1) AS record (
        "itemType" text, id text, topics text[], category text, "publishedAt" timestamptz,
-       "summaryFields" json, "detailFields" json, "titleWords" text, "allWords" text
+       "summaryFields" json, "detailFields" json, "titleWords" text, "allWords" text,
+       "titleAbbreviations" text[], "allAbbreviations" text[]
      )
      ORDER BY id
      ON CONFLICT (item_type, id) DO UPDATE

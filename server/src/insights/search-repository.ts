@@ -9,6 +9,7 @@ export const insightKeysetSchema = z.tuple([timestampSchema, z.string(), z.strin
 
 interface InsightSearch {
   words: string[];
+  abbreviations: string[];
   /** Selects the items whose title matches, or the other matches. Every item matches empty `words` by title. */
   isTitleMatch: boolean;
   itemType?: Schemas['InsightType'];
@@ -16,16 +17,16 @@ interface InsightSearch {
   after?: z.infer<typeof insightKeysetSchema>;
 }
 
-// Every word matches by its stem; the last may instead match as a prefix.
+// Every word matches by its stem; the last may instead match as a prefix. Abbreviations match exactly.
 // The subquery hides the value from the planner, which overestimates a prefix and then reads every row.
 const TEXT_QUERY_SQL = `(SELECT
-  plainto_tsquery('english', $1) &&
+  $9::tsquery && plainto_tsquery('english', $1) &&
   (plainto_tsquery('english', $2) || to_tsquery('simple', quote_literal($2) || ':*'))
 )`;
 
 export async function findMatchingInsights(
   database: Queryable,
-  { words, isTitleMatch, itemType, category, after }: InsightSearch,
+  { words, abbreviations, isTitleMatch, itemType, category, after }: InsightSearch,
   limit: number,
 ): Promise<Schemas['InsightItem'][]> {
   const matchSql = isTitleMatch
@@ -51,6 +52,7 @@ export async function findMatchingInsights(
       afterItemType,
       afterItemId,
       limit,
+      abbreviations.join(' & '),
     ],
   );
   return rows;

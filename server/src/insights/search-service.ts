@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ApiRequest, Schemas } from '../api/types.ts';
 import type { Queryable } from '../database/pool.ts';
 import { buildPage, decodeCursor, PAGE_SIZE } from '../http/pagination.ts';
+import { listQueryAbbreviations } from './abbreviations.ts';
 import { createCategorySlug } from './insight-records.ts';
 import { findMatchingInsights, insightKeysetSchema } from './search-repository.ts';
 import { splitSearchWords } from './search-words.ts';
@@ -19,6 +20,7 @@ export async function searchInsights(
 
   const filters = {
     words,
+    abbreviations: listQueryAbbreviations(q),
     itemType: segment && ITEM_TYPES_BY_SEGMENT[segment],
     category: category && createCategorySlug(category),
   };

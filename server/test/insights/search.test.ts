@@ -86,6 +86,43 @@ describe('searching', () => {
     expect(await searchIds({ q })).toEqual([]);
   });
 
+  it.each([
+    ['IT', 'Starting out in IT', 'Make it count in Italy'],
+    ['it', 'Starting out in I.T.', 'Make it count in Italy'],
+    ['IT careers', 'Five careers in IT', 'Is it time for a career change?'],
+    ['it support', 'A year in IT support', 'It helps to have support'],
+    ['careers in it', 'Five IT careers', 'Is it time for a career change?'],
+    ['best it jobs', 'The best jobs in IT', 'The best jobs, and why it matters'],
+    ['how to learn IT at work', 'Learning IT at work', 'Learn it at work'],
+    ['US visa', 'Getting a U.S. visa', 'Tell us about your visa'],
+    ['working in the us', 'Working in the US', 'Come and work with us'],
+  ])('reads "%s" as an abbreviation, which finds "%s" and not "%s"', async (q, title, otherTitle) => {
+    await publishBlogPost({ id: 'match', title });
+    await publishBlogPost({ title: otherTitle });
+
+    expect(await searchIds({ q })).toEqual(['match']);
+  });
+
+  it.each([
+    ['make it count', 'Make it count'],
+    ['MAKE IT COUNT', 'Make it count'],
+    ['make it count', 'MAKE IT COUNT'],
+    ['it pays to negotiate', 'It pays to negotiate'],
+    ['is it worth doing an MBA', 'What an MBA is worth'],
+    ['tell us about yourself', 'Tell us about yourself'],
+  ])('reads a pronoun in "%s", which finds "%s"', async (q, title) => {
+    await publishBlogPost({ id: 'match', title });
+
+    expect(await searchIds({ q })).toEqual(['match']);
+  });
+
+  it('puts an abbreviation in a title before one in a newer body', async () => {
+    await publishBlogPost({ id: 'title', title: 'My year in IT', publishedAt: getTimeAgo(DAY_MS) });
+    await publishBlogPost({ id: 'body', title: 'Was it worthwhile?', body: 'I joined the IT team.' });
+
+    expect(await searchIds({ q: 'IT' })).toEqual(['title', 'body']);
+  });
+
   it('searches interview transcripts', async () => {
     await publishInterview({ id: 'match', transcript: [{ startSec: 0, text: 'I negotiated my salary.' }] });
 
