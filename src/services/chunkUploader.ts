@@ -42,13 +42,23 @@ async function sendFile(
     BlobUtil.wrap(filePath),
   );
   const cancelTask = (): void => void task.cancel();
+  // On Android, the library's timeout covers connecting and reading, but not writing the body.
+  let idleTimeout = setTimeout(cancelTask, IDLE_TIMEOUT_MS);
+
+  function handleProgress(sentBytes: number): void {
+    clearTimeout(idleTimeout);
+    idleTimeout = setTimeout(cancelTask, IDLE_TIMEOUT_MS);
+    onProgress(sentBytes);
+  }
+
   signal.addEventListener('abort', cancelTask);
   try {
-    const response = await task.uploadProgress((sentBytes) => onProgress(sentBytes));
+    const response = await task.uploadProgress(handleProgress);
     return { status: response.info().status, bodyText: await response.text() };
   } catch (error) {
     throw createApiError({ kind: 'network', message: String(error) });
   } finally {
+    clearTimeout(idleTimeout);
     signal.removeEventListener('abort', cancelTask);
   }
 }

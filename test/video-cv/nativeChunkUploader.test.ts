@@ -24,6 +24,10 @@ function createTask() {
   });
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 async function startUpload(overrides?: Partial<ChunkRequest>) {
   const task = createTask();
   const sendRequest = jest.fn(() => task);
@@ -97,6 +101,25 @@ it('cancels the request when the signal aborts', async () => {
   controller.abort();
 
   await expect(result).rejects.toThrow('canceled');
+});
+
+it('rejects with a network error after 30 seconds without progress', async () => {
+  const { task, result } = await startUpload();
+
+  jest.advanceTimersByTime(30_000);
+
+  expect(task.cancel).toHaveBeenCalled();
+  await expect(result).rejects.toMatchObject({ kind: 'network' });
+});
+
+it('does not cancel a slow request that is making progress', async () => {
+  const { task } = await startUpload();
+
+  jest.advanceTimersByTime(29_000);
+  task.uploadProgress.mock.calls[0][0](40, 100);
+  jest.advanceTimersByTime(29_000);
+
+  expect(task.cancel).not.toHaveBeenCalled();
 });
 
 it('deletes the slice after the request', async () => {
