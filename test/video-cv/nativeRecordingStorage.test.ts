@@ -1,6 +1,10 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import { nativeRecordingStorage } from '../../src/services/recordingStorage';
+
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 
 function createCameraFile() {
   const file = new File(Paths.cache, 'take.mov');
@@ -25,6 +29,16 @@ it('moves the file from the cache to the document directory', async () => {
   expect(new File(temporaryUri).exists).toBe(false);
   expect(nativeRecordingStorage.hasFile(fileName)).toBe(true);
   expect(nativeRecordingStorage.getFileUri(fileName)).toContain(Paths.document.uri);
+});
+
+it('excludes the directory of the saved file from backups, on iOS only', async () => {
+  const { fileName } = await nativeRecordingStorage.saveFile(createCameraFile());
+
+  const directoryUri = new File(nativeRecordingStorage.getFileUri(fileName)).parentDirectory.uri;
+  const excludedUris = jest
+    .mocked(BlobUtil.ios.excludeFromBackupKey)
+    .mock.calls.map(([path]) => `file://${path}`);
+  expect(excludedUris).toEqual(Platform.OS === 'ios' ? [directoryUri] : []);
 });
 
 it('deletes every saved file', async () => {
