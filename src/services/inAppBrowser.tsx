@@ -10,6 +10,11 @@ import {
 } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import type {
+  ShouldStartLoadRequest,
+  WebViewError,
+  WebViewErrorEvent,
+} from 'react-native-webview/lib/WebViewTypes';
 
 import { isWebUrl } from '../utils/isWebUrl';
 import { openWebPage } from './openWebPage';
@@ -21,6 +26,9 @@ const ALL_ORIGINS = ['*'];
 /** Pages use these schemes for frames and file previews. */
 const INLINE_URL_PATTERN = /^(about|blob|data):/i;
 const CONTACT_URL_PATTERN = /^(mailto|tel):/i;
+/** NSURLErrorAppTransportSecurityRequiresSecureConnection. */
+const IOS_CLEARTEXT_ERROR_CODE = -1022;
+const ANDROID_CLEARTEXT_ERROR_DESCRIPTION = 'net::ERR_CLEARTEXT_NOT_PERMITTED';
 
 export interface BrowserLocation {
   url: string;
@@ -54,10 +62,15 @@ function openLink(url: string): void {
   if (CONTACT_URL_PATTERN.test(url)) openURL(url).catch(() => showToast('We couldn’t open that link.'));
 }
 
-function filterRequest({ url }: { url: string }): boolean {
+function filterRequest(url: string): boolean {
   if (isWebUrl(url) || INLINE_URL_PATTERN.test(url)) return true;
   openLink(url);
   return false;
+}
+
+/** A release build cannot load an `http` page, but the system's browser sheet can. */
+function isCleartextError({ code, description }: WebViewError): boolean {
+  return code === IOS_CLEARTEXT_ERROR_CODE || description === ANDROID_CLEARTEXT_ERROR_DESCRIPTION;
 }
 
 function NativeBrowserView({
@@ -70,6 +83,8 @@ function NativeBrowserView({
 }: BrowserViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   const loadedLocation = useRef<BrowserLocation>(undefined);
+  // An iOS error event names the page on screen, not the one that failed to load.
+  const requestedUrl = useRef(initialUrl);
   // Android cannot reuse a WebView whose render process has ended.
   const [isProcessGone, setIsProcessGone] = useState(false);
 
@@ -89,14 +104,22 @@ function NativeBrowserView({
     return () => subscription.remove();
   }, [onInteraction]);
 
-  function reportLoadError(event: { preventDefault: () => void }): void {
+  function handleRequest({ url, isTopFrame }: ShouldStartLoadRequest): boolean {
+    if (isTopFrame && isWebUrl(url)) requestedUrl.current = url;
+    return filterRequest(url);
+  }
+
+  function handleLoadError(event: WebViewErrorEvent): void {
     // Suppresses the library's own error view.
     event.preventDefault();
+    const needsBrowserSheet = isCleartextError(event.nativeEvent);
+    if (needsBrowserSheet) openWebPage(requestedUrl.current);
+
     // iOS keeps the previous page after a failed navigation, and a reload would clear its form.
     if (Platform.OS === 'ios' && loadedLocation.current) {
       onLocationChange(loadedLocation.current);
       onProgress(1);
-      showToast('That didn’t go through. Check your connection and try again.');
+      if (!needsBrowserSheet) showToast('That didn’t go through. Check your connection and try again.');
     } else {
       onError();
     }
@@ -125,7 +148,7 @@ function NativeBrowserView({
           allowsBackForwardNavigationGestures
           allowsInlineMediaPlayback
           originWhitelist={ALL_ORIGINS}
-          onShouldStartLoadWithRequest={filterRequest}
+          onShouldStartLoadWithRequest={handleRequest}
           onOpenWindow={({ nativeEvent }) => openLink(nativeEvent.targetUrl)}
           onNavigationStateChange={({ url, canGoBack }) => {
             if (isWebUrl(url)) onLocationChange({ url, canGoBack });
@@ -134,7 +157,7 @@ function NativeBrowserView({
           onLoad={({ nativeEvent: { url, canGoBack } }) => {
             loadedLocation.current = { url, canGoBack };
           }}
-          onError={reportLoadError}
+          onError={handleLoadError}
           onContentProcessDidTerminate={reportBlankPage}
           onRenderProcessGone={discardWebView}
         />

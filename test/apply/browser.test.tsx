@@ -22,8 +22,6 @@ jest.mock('react-native-webview', () => {
   };
 });
 
-beforeEach(() => jest.clearAllMocks());
-
 async function openApply(applyUrl = APPLY_URL) {
   await renderJobDetail({ applyUrl });
   await pressButton('Apply');
@@ -33,8 +31,12 @@ function getWebView() {
   return screen.getByTestId('web-view');
 }
 
-function failPageLoad() {
-  fireEvent(getWebView(), 'error', { preventDefault: jest.fn() });
+function failPageLoad(nativeEvent = { code: -2, description: 'The host was not found' }) {
+  fireEvent(getWebView(), 'error', { nativeEvent, preventDefault: jest.fn() });
+}
+
+function startNavigation(url: string, isTopFrame = true) {
+  fireEvent(getWebView(), 'shouldStartLoadWithRequest', { url, isTopFrame });
 }
 
 describe('isolation', () => {
@@ -132,7 +134,7 @@ describe('navigation', () => {
   test('an e-mail link opens the mail app', async () => {
     await openApply();
 
-    fireEvent(getWebView(), 'shouldStartLoadWithRequest', { url: 'mailto:jobs@example.com' });
+    startNavigation('mailto:jobs@example.com');
 
     expect(openURL).toHaveBeenCalledWith('mailto:jobs@example.com');
   });
@@ -169,6 +171,14 @@ describe('failures', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('a failed load opens no browser sheet', async () => {
+    await openApply();
+
+    failPageLoad();
+
+    expect(openBrowserAsync).not.toHaveBeenCalled();
+  });
+
   test('Retry replaces a WebView whose render process has ended', async () => {
     await openApply();
     const endedWebView = getWebView();
@@ -177,6 +187,43 @@ describe('failures', () => {
     await pressButton('Retry');
 
     expect(getWebView() === endedWebView).toBe(false);
+  });
+});
+
+describe('an http page that the system refuses to load in the app', () => {
+  const HTTP_URL = 'http://careers.example.com/apply';
+  const CLEARTEXT_ERROR =
+    Platform.OS === 'ios'
+      ? { code: -1022, description: 'App Transport Security requires a secure connection' }
+      : { code: -1, description: 'net::ERR_CLEARTEXT_NOT_PERMITTED' };
+
+  test('opens in the browser sheet when it is the first page', async () => {
+    await openApply(HTTP_URL);
+
+    failPageLoad(CLEARTEXT_ERROR);
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(HTTP_URL);
+  });
+
+  test('opens in the browser sheet when a secure page leads to it', async () => {
+    await openApply();
+    fireEvent(getWebView(), 'load', { nativeEvent: { url: APPLY_URL, canGoBack: false } });
+    startNavigation(HTTP_URL);
+    startNavigation('https://chat.example.org/frame', false);
+
+    failPageLoad(CLEARTEXT_ERROR);
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(HTTP_URL);
+  });
+
+  test('is not reported as a connection failure', async () => {
+    await openApply();
+    fireEvent(getWebView(), 'load', { nativeEvent: { url: APPLY_URL, canGoBack: false } });
+    startNavigation(HTTP_URL);
+
+    failPageLoad(CLEARTEXT_ERROR);
+
+    expect(screen.queryByText(/Check your connection/)).toBeNull();
   });
 });
 
