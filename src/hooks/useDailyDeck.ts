@@ -49,16 +49,19 @@ export function useDailyDeck(): DailyDeck {
     () => deck && buildStackState(deck.cards, swipedCardIds, now),
     [deck, swipedCardIds, now],
   );
-  const isOutdated = deck !== undefined && moment(now).isAfter(deck.date, 'day');
-  const isAwaitingNewDeck = isOutdated && isFetching && stackState?.items.length === 0;
+  const outdatedDate = deck && moment(now).isAfter(deck.date, 'day') ? deck.date : undefined;
+  const [refetchedDate, setRefetchedDate] = useState<string>();
+  // Only the first request hides a finished deck: a device whose date is ahead retries all day.
+  const isFirstRefetch = isFetching && outdatedDate !== undefined && outdatedDate !== refetchedDate;
+  const isAwaitingNewDeck = isFirstRefetch && stackState?.items.length === 0;
 
   useEffect(() => {
-    if (!isOutdated || !isOnline) return undefined;
-    void refetch();
+    if (outdatedDate === undefined || !isOnline) return undefined;
+    void refetch().then(() => setRefetchedDate(outdatedDate));
     // The server's clock can reach midnight after the device's.
     const interval = setInterval(refetch, OUTDATED_DECK_RETRY_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isOutdated, isOnline, refetch]);
+  }, [outdatedDate, isOnline, refetch]);
 
   return {
     query: { data: isAwaitingNewDeck ? undefined : stackState, error, isFetching, refetch },

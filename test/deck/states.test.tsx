@@ -77,6 +77,28 @@ describe('when the local date changes', () => {
     expect(await screen.findByText('New job')).toBeOnTheScreen();
   });
 
+  test('a finished deck gives way to the skeleton while the new deck loads', async () => {
+    const { api } = await renderBeforeMidnight();
+    await pressButton('Skip');
+    api.delayResponses('GET /deck');
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByLabelText('Loading your deck')).toBeOnTheScreen();
+  });
+
+  test('a finished deck stays on screen while the app retries', async () => {
+    const { api } = await renderBeforeMidnight();
+    await pressButton('Skip');
+    await advanceTime(MINUTE_MS);
+    api.delayResponses('GET /deck');
+
+    await advanceTime(MINUTE_MS);
+
+    expect(api.getRequests('GET /deck')).toHaveLength(3);
+    expect(screen.getByRole('heading', { name: "You're done for today" })).toBeOnTheScreen();
+  });
+
   test('the last deck stays readable offline', async () => {
     await renderBeforeMidnight();
     device.setOnline(false);
