@@ -1,4 +1,4 @@
-import { CommonActions, getStateFromPath, type NavigationAction } from '@react-navigation/native';
+import { getStateFromPath, type NavigationAction, StackActions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import type { RootParamList } from './types';
@@ -17,7 +17,7 @@ export function getDeepLinkAction(url: string): NavigationAction | undefined {
   const [path] = url.replace(createURL(''), '').split(/[?#]/);
   try {
     const route = getStateFromPath<RootParamList>(path, { screens: PATHS_BY_ROUTE })?.routes[0];
-    return route && CommonActions.navigate(route.name, route.params);
+    return route && StackActions.push(route.name, route.params);
   } catch {
     // path has invalid percent-encoding.
     return undefined;

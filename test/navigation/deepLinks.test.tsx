@@ -30,6 +30,16 @@ function getVisibleRoute() {
   return JSON.parse(screen.getByTestId('route').props.children);
 }
 
+/** Returns the name of the route that is visible after each press. */
+async function pressAndListRoutes(buttonLabels: string[]) {
+  const routeNames = [];
+  for (const label of buttonLabels) {
+    await pressButton(label);
+    routeNames.push(getVisibleRoute().name);
+  }
+  return routeNames;
+}
+
 beforeAll(() => {
   for (const name of Object.keys(screenLoaders) as (keyof typeof screenLoaders)[]) {
     if (name !== 'Welcome' && name !== 'ProfileLoading')
@@ -57,12 +67,36 @@ it.each(['auth/callback?code=42', 'Settings', 'jobs', 'jobs/%E0%A4%A'])('opens D
   expect(getVisibleRoute()).toEqual({ name: 'Deck' });
 });
 
-it('goes back from a linked screen to Deck', async () => {
-  await renderApp({ path: 'jobs/42' });
+describe.each([
+  ['jobs/42', 'JobDetail'],
+  ['interviews/42', 'Interview'],
+  ['blog-posts/42', 'BlogPost'],
+  ['news-articles/42', 'NewsArticle'],
+  ['unlocks', 'Unlocks'],
+])('a cold start from %s', (path, expectedName) => {
+  it('goes back to Deck', async () => {
+    await renderApp({ path });
+
+    await pressButton('Back');
+
+    expect(getVisibleRoute()).toEqual({ name: 'Deck' });
+  });
+
+  it('waits for sign-in, then opens above Deck', async () => {
+    await renderApp({ path, isSignedIn: false });
+
+    expect(await pressAndListRoutes(['Sign in', 'Back'])).toEqual([expectedName, 'Deck']);
+  });
+});
+
+it('opens a linked job above the job on screen', async () => {
+  await renderApp({ path: 'jobs/1' });
+  device.openUrl('com.graddeck.app://jobs/2');
+  expect(getVisibleRoute()).toEqual({ name: 'JobDetail', params: { jobId: '2' } });
 
   await pressButton('Back');
 
-  expect(getVisibleRoute()).toEqual({ name: 'Deck' });
+  expect(getVisibleRoute()).toEqual({ name: 'JobDetail', params: { jobId: '1' } });
 });
 
 it('opens the same link again while the app is running', async () => {
@@ -86,12 +120,8 @@ it('opens a link that arrived on Welcome after sign-in', async () => {
 
 it('opens a link after sign-up, onboarding and the notification prompt', async () => {
   await renderApp({ isSignedIn: false, data: { profile: null }, path: 'unlocks' });
-  const routeNames = [];
 
-  for (const label of ['Create account', 'Finish', 'Not now', 'Back']) {
-    await pressButton(label);
-    routeNames.push(getVisibleRoute().name);
-  }
+  const routeNames = await pressAndListRoutes(['Create account', 'Finish', 'Not now', 'Back']);
 
   expect(routeNames).toEqual(['Onboarding', 'NotificationPrompt', 'Unlocks', 'Deck']);
 });
