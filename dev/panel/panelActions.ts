@@ -3,7 +3,7 @@ import { reloadAppAsync } from 'expo';
 import type { Job, Unlock } from '../../src/services/api/types';
 import type { DevServices } from '../FakePushService';
 
-export interface PanelAction {
+interface PanelAction {
   label: string;
   /** Resolves to a sentence that describes the result. */
   runAction(services: DevServices): Promise<string>;

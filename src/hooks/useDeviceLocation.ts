@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { ProfileLocation } from '../services/api/types';
 import { useLazyListLocationsQuery } from '../store/api/locationEndpoints';
 
-export type DeviceLocationStatus = 'idle' | 'locating' | 'denied' | 'failed';
+type DeviceLocationStatus = 'idle' | 'locating' | 'denied' | 'failed';
 
 interface LookupResult {
   status: DeviceLocationStatus;

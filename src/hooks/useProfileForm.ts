@@ -3,7 +3,7 @@ import { getErrorMessage } from '../services/api/apiError';
 import type { Profile, ProfileInput } from '../services/api/types';
 import { useSaveProfileMutation } from '../store/api/profileEndpoints';
 
-export interface ProfileFormValues extends Pick<
+interface ProfileFormValues extends Pick<
   Profile,
   'displayName' | 'studyLevel' | 'seekingStatus' | 'topics' | 'location' | 'isVisibleToRecruiters'
 > {

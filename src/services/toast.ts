@@ -2,7 +2,7 @@ import { toast } from '@backpackapp-io/react-native-toast';
 
 const DEFAULT_DURATION_MS = 5000;
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SessionStatus = 'restoring' | 'signedOut' | 'expired' | 'signedIn';
+type SessionStatus = 'restoring' | 'signedOut' | 'expired' | 'signedIn';
 
 interface SessionState {
   status: SessionStatus;

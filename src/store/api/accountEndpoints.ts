@@ -19,9 +19,5 @@ export const accountApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useGetAccountQuery,
-  useDeleteAccountMutation,
-  useResendConfirmationEmailMutation,
-  useExportAccountMutation,
-} = accountApi;
+export const { useGetAccountQuery, useDeleteAccountMutation, useResendConfirmationEmailMutation } =
+  accountApi;

@@ -11,7 +11,7 @@ import type {
 import { baseApi } from './baseApi';
 import { type Cursor, CURSOR_PAGINATION, getItems } from './lists';
 
-export const insightApi = baseApi.injectEndpoints({
+const insightApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listInsights: build.infiniteQuery<InsightPage, InsightSearch, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

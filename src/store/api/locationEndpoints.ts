@@ -2,7 +2,7 @@ import type { LocationSearch, LocationSuggestion } from '../../services/api/type
 import { baseApi } from './baseApi';
 import { getItems } from './lists';
 
-export const locationApi = baseApi.injectEndpoints({
+const locationApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listLocations: build.query<LocationSuggestion[], LocationSearch>({
       query: (params) => ({ url: '/locations', params }),

@@ -25,9 +25,4 @@ export const notificationApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useSavePushTokenMutation,
-  useDeletePushTokenMutation,
-  useGetNotificationPreferencesQuery,
-  useSaveNotificationPreferencesMutation,
-} = notificationApi;
+export const { useGetNotificationPreferencesQuery, useSaveNotificationPreferencesMutation } = notificationApi;

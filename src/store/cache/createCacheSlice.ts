@@ -3,7 +3,7 @@ import { createAction, type PayloadAction, type Reducer } from '@reduxjs/toolkit
 import type { Change } from '../sync/changes';
 import { changeAcknowledged } from '../sync/syncQueueSlice';
 
-export interface CacheState<Data> {
+interface CacheState<Data> {
   /** The server's last known state; undefined until the first response. */
   data?: Data;
   /** The changes acknowledged since the latest request started, which its response may predate. */

@@ -9,7 +9,7 @@ import type {
   SavedInsight,
 } from '../../services/api/types';
 
-export interface CardStateChange {
+interface CardStateChange {
   type: 'saveCardState';
   /** The card as it was before this change, without its item's long text. */
   card: DeckCard;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type PromptMode = 'prompts' | 'script' | 'off';
 
-export interface PromptSettings {
+interface PromptSettings {
   mode: PromptMode;
   script: string;
 }

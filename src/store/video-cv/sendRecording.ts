@@ -5,7 +5,7 @@ import type { ThunkExtra } from '../thunkExtra';
 import type { VideoUpload } from './uploadSlice';
 
 /** The most that a lost connection makes the device send again. */
-export const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 1024 * 1024;
 
 type ServerUpload = Pick<VideoCv, 'id' | 'uploadedBytes'>;
 
