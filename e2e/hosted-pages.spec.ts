@@ -66,11 +66,12 @@ test('a user resets a forgotten password by e-mail and signs in with it', async 
   await expect(getTab(page, 'Deck')).toBeVisible();
 });
 
-test('the e-mailed link confirms the address', async ({ page }) => {
+test('the page of the e-mailed link confirms the address', async ({ page }) => {
   const account = await createAccount({ isEmailConfirmed: false });
   await account.sendRequest('POST', '/me/confirmation-email');
 
   await page.goto(await waitForMailedLink(account.email, '/auth/confirm-email'));
+  await page.getByRole('button', { name: 'Confirm my email' }).tap();
 
   await expect(page.getByRole('heading', { name: 'Email confirmed' })).toBeVisible();
   expect(await account.sendRequest('GET', '/me')).toMatchObject({ isEmailConfirmed: true });

@@ -62,6 +62,7 @@ paths:
     post:
       operationId: submitAuthorizationForm
       summary: Sign in or create an account
+      description: Takes the same query parameters as the GET operation.
       security: []
       requestBody:
         required: true
@@ -143,13 +144,28 @@ paths:
   /auth/confirm-email:
     get:
       operationId: getEmailConfirmationPage
-      summary: Follow a confirmation link
+      summary: Show Confirm your email, without using up the link
       security: []
       parameters:
         - name: token
           in: query
           required: true
           schema: { type: string, maxLength: 200 }
+      responses:
+        default: { $ref: '#/components/responses/HtmlPage' }
+    post:
+      operationId: submitEmailConfirmationForm
+      summary: Confirm the address
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              required: [token]
+              properties:
+                token: { type: string, maxLength: 200 }
       responses:
         default: { $ref: '#/components/responses/HtmlPage' }
   /auth/forgot-password:
@@ -1877,7 +1893,8 @@ components:
         note: { type: string }
         stageChanges:
           type: array
-          description: Oldest first.
+          maxItems: 20
+          description: Oldest first. A longer history keeps its first change and the latest 19.
           items: { $ref: '#/components/schemas/StageChange' }
         updatedAt: { type: string, format: date-time }
         job: { $ref: '#/components/schemas/JobSummary' }

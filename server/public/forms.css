@@ -152,6 +152,7 @@ button:active {
   column-gap: 8px;
   margin-top: 12px;
   color: var(--text-secondary);
+  text-align: center;
 }
 
 @media (prefers-reduced-motion: no-preference) {

@@ -12,7 +12,6 @@
   --text-primary: #0e1a2f;
   --text-secondary: #55657d;
   --accent: #086cc0;
-  --accent-tint: #e6f3fe;
   --on-accent: #ffffff;
   --danger: #c81e4b;
   --danger-tint: #fdebf0;
@@ -31,7 +30,6 @@
     --text-primary: #f0f5fb;
     --text-secondary: #9dacc3;
     --accent: #5cbdfa;
-    --accent-tint: #12324f;
     --on-accent: #06213a;
     --danger: #ff8fa9;
     --danger-tint: #44192a;

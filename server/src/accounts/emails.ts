@@ -15,7 +15,8 @@ const EMAILS = {
     introduction:
       'Welcome to GradDeck. Confirm your address so that recruiters who unlock your profile can contact you.',
     linkLabel: 'Confirm my email',
-    footnote: 'The link works once, for 7 days. If you didn’t create this account, please don’t open it.',
+    footnote:
+      'The link works once, for 7 days. If you didn’t create this account, you can ignore this email.',
   },
   reset_password: {
     path: '/auth/reset-password',

@@ -2,8 +2,9 @@ import { fileURLToPath } from 'node:url';
 import express, { Router, type RequestHandler } from 'express';
 import { contentSecurityPolicy, crossOriginOpenerPolicy } from 'helmet';
 import type { Dependencies } from '../dependencies.ts';
-import { createAccountPagesRouter } from './account-router.ts';
 import { createAuthorizationRouter } from './authorization-router.ts';
+import { createConfirmationRouter } from './confirmation-router.ts';
+import { createDeletionRouter } from './deletion-router.ts';
 import { handlePageError } from './error-handler.ts';
 import { createPasswordRouter } from './password-router.ts';
 import { renderTemplate } from './templates.ts';
@@ -60,7 +61,8 @@ export function createPagesRouter(
   router.use(
     createAuthorizationRouter(dependencies),
     createPasswordRouter(dependencies),
-    createAccountPagesRouter(dependencies),
+    createConfirmationRouter(dependencies),
+    createDeletionRouter(dependencies),
   );
   router.get('/privacy', (_request, response) => {
     response.send(renderTemplate('privacy', {}));

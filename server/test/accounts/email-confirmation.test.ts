@@ -2,10 +2,21 @@ import request from 'supertest';
 import { expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
 import { createAccount, fetchAccount, findTablesContaining } from '../support/accounts.ts';
-import { completeSignUp, EMAIL, receiveEmailLink, submitSignUp } from '../support/hosted-flow.ts';
+import {
+  completeSignUp,
+  EMAIL,
+  postForm,
+  receiveEmailLink,
+  requestResetLink,
+  submitSignUp,
+} from '../support/hosted-flow.ts';
 import { sentMessages } from '../support/mailer.ts';
 import { app, clock, dependencies, logLines, runTasks } from '../support/server.ts';
 import { retryTasks } from '../support/task-retries.ts';
+
+function submitConfirmation(token: string) {
+  return postForm('/auth/confirm-email', { token });
+}
 
 it('signs a new user in before the address is confirmed', async () => {
   const tokens = await completeSignUp();
@@ -29,29 +40,54 @@ it('sends a new user the link as text and as HTML', async () => {
   ]);
 });
 
-it('confirms the address when the link is followed', async () => {
+it('shows the address on the page of the link', async () => {
+  await submitSignUp();
+  const { path } = await receiveEmailLink();
+
+  expect((await request(app).get(path).expect(200)).text).toContain(`<strong>${EMAIL}</strong>`);
+});
+
+it('does not confirm the address when the link is only opened', async () => {
   const tokens = await completeSignUp();
   const { path } = await receiveEmailLink();
 
   await request(app).get(path).expect(200);
+
+  expect((await fetchAccount(tokens.access_token)).body.isEmailConfirmed).toBe(false);
+});
+
+it('confirms the address when the form of an opened link is submitted', async () => {
+  const tokens = await completeSignUp();
+  const { path, token } = await receiveEmailLink();
+  await request(app).get(path).expect(200);
+
+  await submitConfirmation(token).expect(200);
 
   expect((await fetchAccount(tokens.access_token)).body.isEmailConfirmed).toBe(true);
 });
 
 it('accepts a link once', async () => {
   await submitSignUp();
-  const { path } = await receiveEmailLink();
-  await request(app).get(path).expect(200);
+  const { token } = await receiveEmailLink();
+  await submitConfirmation(token).expect(200);
 
-  expect((await request(app).get(path)).status).toBe(400);
+  expect((await submitConfirmation(token)).status).toBe(400);
 });
 
 it('rejects a link after seven days', async () => {
   await submitSignUp();
-  const { path } = await receiveEmailLink();
+  const { path, token } = await receiveEmailLink();
   clock.advance(7 * DAY_MS);
 
   expect((await request(app).get(path)).text).toContain('This link has expired');
+  expect((await submitConfirmation(token)).text).toContain('This link has expired');
+});
+
+it('rejects the token of a reset link', async () => {
+  await createAccount({ email: EMAIL, isEmailConfirmed: false });
+  const { token } = await requestResetLink();
+
+  expect((await submitConfirmation(token)).status).toBe(400);
 });
 
 it.each([
@@ -94,6 +130,7 @@ it('logs neither the address nor the token', async () => {
   await submitSignUp();
   const { path, token } = await receiveEmailLink();
   await request(app).get(path);
+  await submitConfirmation(token);
 
   expect(logLines.join('')).not.toContain(EMAIL);
   expect(logLines.join('')).not.toContain(token);

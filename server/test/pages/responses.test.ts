@@ -43,6 +43,7 @@ it.each([
   '/auth/authorize',
   '/auth/token',
   '/auth/revoke',
+  '/auth/confirm-email',
   '/auth/forgot-password',
   '/auth/reset-password',
   '/account/delete',
