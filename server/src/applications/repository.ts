@@ -1,6 +1,9 @@
+import { API_LIMITS } from '../api/limits.generated.ts';
 import type { Schemas } from '../api/types.ts';
 import type { Queryable } from '../database/pool.ts';
 import { buildJobSummarySql } from '../jobs/job-sql.ts';
+
+const MAX_STAGE_CHANGE_COUNT = API_LIMITS.Application.stageChanges.maxItems;
 
 const SELECT_APPLICATIONS_SQL = `
   SELECT job_id AS "jobId", stage, note, stage_changes AS "stageChanges",
@@ -34,7 +37,10 @@ export async function findApplication(
   return rows[0];
 }
 
-/** Records a stage change only when `stage` differs from the current one, so a replay changes nothing. */
+/**
+ * Records a stage change only when `stage` differs from the current one, so a replay changes nothing.
+ * A full history drops the change at index 1, because the first one is the date of the application.
+ */
 export async function upsertApplication(
   database: Queryable,
   userId: string,
@@ -47,10 +53,14 @@ export async function upsertApplication(
      ON CONFLICT (user_id, job_id) DO UPDATE
      SET stage = excluded.stage,
          note = coalesce($4, applications.note),
-         stage_changes = applications.stage_changes
-           || CASE WHEN applications.stage = excluded.stage THEN '[]' ELSE excluded.stage_changes END,
+         stage_changes = CASE
+           WHEN applications.stage = excluded.stage THEN applications.stage_changes
+           WHEN jsonb_array_length(applications.stage_changes) < $7
+             THEN applications.stage_changes || excluded.stage_changes
+           ELSE (applications.stage_changes - 1) || excluded.stage_changes
+         END,
          updated_at = excluded.updated_at`,
-    [userId, jobId, stage, note, JSON.stringify([{ stage, changedAt }]), changedAt],
+    [userId, jobId, stage, note, JSON.stringify([{ stage, changedAt }]), changedAt, MAX_STAGE_CHANGE_COUNT],
   );
 }
 

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { HOUR_MS } from '../../src/clock.ts';
 import { createAccount } from '../support/accounts.ts';
 import { requestAs } from '../support/client.ts';
 import { START_TIME } from '../support/clock.ts';
@@ -40,6 +41,23 @@ it('records no change when the stage is repeated', async () => {
   const response = await client.put(path).send({ stage: 'applied' });
 
   expect(response.body.stageChanges).toHaveLength(1);
+});
+
+it('keeps the first stage change and the latest 19', async () => {
+  const { client, path } = await createApplication();
+  const laterChanges = [];
+
+  for (let index = 0; index < 25; index += 1) {
+    clock.advance(HOUR_MS);
+    const stage = index % 2 === 0 ? 'interviewing' : 'offer';
+    await client.put(path).send({ stage }).expect(200);
+    laterChanges.push({ stage, changedAt: clock.getNow().toISOString() });
+  }
+
+  expect((await client.get('/applications')).body.items[0].stageChanges).toEqual([
+    { stage: 'applied', changedAt: START_TIME },
+    ...laterChanges.slice(-19),
+  ]);
 });
 
 it('keeps the note when a request omits it', async () => {
