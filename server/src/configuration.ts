@@ -5,7 +5,8 @@ const MIN_SECRET_LENGTH = 16;
 
 const configurationSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PORT: z.coerce.number().int().min(1).max(65535),
+  /** With 0, the system chooses an unused port. */
+  PORT: z.coerce.number().int().min(0).max(65535),
   // The hosted pages link to absolute paths, so the server cannot be mounted below one.
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies.ts';
 import { startWorker } from './worker.ts';
 
@@ -23,7 +24,7 @@ export async function startServer(
   const worker = await startWorker(dependencies);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
   await once(server, 'listening');
-  logger.info({ host, port }, 'Listening');
+  logger.info({ host, port: (server.address() as AddressInfo).port }, 'Listening');
 
   async function stop(): Promise<void> {
     logger.info('Draining requests and tasks');

@@ -2,11 +2,10 @@ import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
 import { listenOnLoopback } from '../support/loopback.ts';
-import { database, databaseUrl } from '../support/server.ts';
+import { databaseUrl } from '../support/server.ts';
+import { terminateDatabaseSessions } from './server-process.ts';
 
-const APPLICATION_NAME = 'proxied-server';
-
-/** Restarts PostgreSQL as one client sees it, because other tests share the real server. */
+/** Restarts PostgreSQL as a server process sees it, because other tests share the real server. */
 export async function startDatabaseProxy() {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set<Socket>();
@@ -19,15 +18,11 @@ export async function startDatabaseProxy() {
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${proxyPort}`;
-  proxyUrl.searchParams.set('application_name', APPLICATION_NAME);
   return {
     url: proxyUrl.href,
     async stopDatabase() {
       server.close();
-      await database.query(
-        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = $1 AND datname = current_database()',
-        [APPLICATION_NAME],
-      );
+      await terminateDatabaseSessions();
       for (const socket of sockets) socket.destroy();
     },
     startDatabase: () => listenOnLoopback(server, proxyPort),

@@ -1,41 +1,52 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import request from 'supertest';
-import { afterAll, onTestFinished, vi } from 'vitest';
-import { listenOnLoopback } from '../support/loopback.ts';
-import { databaseUrl, dependencies } from '../support/server.ts';
+import { afterAll, onTestFinished } from 'vitest';
+import { database, databaseUrl, dependencies } from '../support/server.ts';
 
 export const WAIT_OPTIONS = { timeout: 45_000, interval: 100 };
+const APPLICATION_NAME = 'server-process';
 
 const mediaDirectory = await mkdtemp(join(tmpdir(), 'graddeck-media-'));
 afterAll(() => rm(mediaDirectory, { recursive: true }));
 
-async function findFreePort() {
-  const server = createServer();
-  const port = await listenOnLoopback(server);
-  await once(server.close(), 'close');
-  return port;
+function waitForListeningPort(child: ChildProcess) {
+  return new Promise<number>((resolve, reject) => {
+    createInterface({ input: child.stdout! }).on('line', (line) => {
+      if (line.endsWith('"msg":"Listening"}')) resolve(JSON.parse(line).port);
+    });
+    child.once('exit', (exitCode) => reject(new Error(`The server exited with code ${exitCode}`)));
+  });
+}
+
+/** Ends the server processes' PostgreSQL sessions, and returns once they have ended. */
+export async function terminateDatabaseSessions() {
+  await database.query(
+    `SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity
+     WHERE application_name = $1 AND datname = current_database()`,
+    [APPLICATION_NAME, WAIT_OPTIONS.timeout],
+  );
 }
 
 /** Runs the production entry on this test file's database and media directory, until the test ends. */
 export async function startServerProcess(environment: Record<string, string> = {}) {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       DATABASE_URL: databaseUrl,
+      PGAPPNAME: APPLICATION_NAME,
       HOST: '127.0.0.1',
-      PORT: String(port),
-      PUBLIC_URL: url,
+      PORT: '0',
+      PUBLIC_URL: dependencies.publicUrl,
       BACK_OFFICE_API_KEY: dependencies.backOfficeApiKey,
       SIGNING_SECRET: dependencies.signingSecret,
       MEDIA_DIRECTORY: mediaDirectory,
-      SMTP_URL: `smtp://127.0.0.1:${port}`,
+      // Required by the configuration; these tests send no e-mail.
+      SMTP_URL: 'smtp://localhost',
       MAIL_FROM: 'hello@example.com',
       ...environment,
     },
@@ -48,7 +59,11 @@ export async function startServerProcess(environment: Record<string, string> = {
     return (await exitEvent)[0];
   }
 
-  onTestFinished(() => stop('SIGKILL'));
-  await vi.waitFor(() => request(url).get('/health').expect(200), WAIT_OPTIONS);
+  onTestFinished(async () => {
+    await stop('SIGKILL');
+    // A killed process's statement keeps running, and could deadlock with the next test's TRUNCATE.
+    await terminateDatabaseSessions();
+  });
+  const url = `http://127.0.0.1:${await waitForListeningPort(child)}`;
   return { url, stop, createClient: (headers: Record<string, string>) => request.agent(url).set(headers) };
 }

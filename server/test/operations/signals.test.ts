@@ -48,7 +48,7 @@ describe('SIGKILL', () => {
       .put(`${path}/chunk`)
       .send(RECORDING.subarray(0, 1000))
       .expect(200);
-    const partialRequest = startHttpRequest(upload.body.uploadUrl, {
+    const partialRequest = startHttpRequest(`${killedServer.url}${path}/chunk`, {
       method: 'PUT',
       headers: { ...buildChunkHeaders(1000), 'Content-Length': 1000, Expect: '100-continue' },
     });

@@ -71,6 +71,14 @@ export async function runScheduledTask(taskName: keyof GraphileWorker.Tasks) {
   return runTasks();
 }
 
+export async function deleteQueuedTasks() {
+  // complete_jobs skips a locked task, such as one that a killed server process was running.
+  await database.query(
+    'SELECT graphile_worker.force_unlock_workers(array(SELECT locked_by FROM graphile_worker.jobs))',
+  );
+  await database.query('SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))');
+}
+
 const initialTopicIds = (await listTopics(database)).map((topic) => topic.id);
 
 async function emptyDatabase() {
@@ -80,7 +88,7 @@ async function emptyDatabase() {
   );
   await database.query(`TRUNCATE ${rows.map((row) => row.tablename).join(', ')}`);
   await database.query('DELETE FROM topics WHERE id <> ALL($1)', [initialTopicIds]);
-  await database.query('SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))');
+  await deleteQueuedTasks();
 }
 
 beforeEach(async ({ onTestFailed }) => {
