@@ -3,14 +3,13 @@ import type { Schemas } from '../../src/api/types.ts';
 import { HOUR_MS } from '../../src/clock.ts';
 import { requestAs } from '../support/client.ts';
 import { clock } from '../support/server.ts';
-import { createUser, type TestUser } from '../support/users.ts';
+import { createUser } from '../support/users.ts';
 import { getSignedUrl, uploadReadyVideo } from '../support/videos.ts';
+import { user } from './setup.ts';
 
-let user: TestUser;
 let video: Schemas['VideoCv'];
 
 beforeEach(async () => {
-  user = await createUser();
   video = await uploadReadyVideo(user);
 });
 

@@ -1,8 +1,7 @@
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { requestAs } from '../support/client.ts';
 import { runTasks, videoStorage } from '../support/server.ts';
-import { createUser, type TestUser } from '../support/users.ts';
 import {
   getSignedUrl,
   getVideo,
@@ -16,12 +15,7 @@ import {
   uploadReadyVideo,
   uploadVideo,
 } from '../support/videos.ts';
-
-let user: TestUser;
-
-beforeEach(async () => {
-  user = await createUser();
-});
+import { user } from './setup.ts';
 
 async function downloadVideo(id: string): Promise<Buffer> {
   const { playbackUrl } = await getVideo(user, id);

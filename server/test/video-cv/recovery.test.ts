@@ -1,19 +1,18 @@
 import { Readable } from 'node:stream';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { MAX_PROCESSING_ATTEMPT_COUNT, processVideoCv } from '../../src/video-cv/processing-service.ts';
 import { createVideoCvTasks, PROCESSING_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from '../../src/video-cv/tasks.ts';
 import { generateStorageKey } from '../../src/video-cv/video-storage.ts';
 import { requestAs } from '../support/client.ts';
 import {
   clock,
-  database,
+  deleteQueuedTasks,
   dependencies,
   runScheduledTask,
   runTasks,
   videoStorage,
 } from '../support/server.ts';
 import { retryTasks } from '../support/task-retries.ts';
-import { createUser, type TestUser } from '../support/users.ts';
 import {
   getSignedUrl,
   getVideo,
@@ -24,14 +23,7 @@ import {
   uploadReadyVideo,
   uploadVideo,
 } from '../support/videos.ts';
-
-let user: TestUser;
-
-beforeEach(async () => {
-  user = await createUser();
-});
-
-afterEach(() => vi.restoreAllMocks());
+import { user } from './setup.ts';
 
 /** Processes the video, and runs `interrupt` between remuxing it and writing the result. */
 function processWithInterruption(id: string, interrupt: () => Promise<unknown>) {
@@ -122,7 +114,7 @@ describe('scheduled tasks', () => {
     [PROCESSING_TIMEOUT_MS, 'ready'],
   ])('%i ms after its worker was killed, a video is %s', async (elapsedMs, expectedState) => {
     const id = await uploadVideo(user);
-    await database.query('SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))');
+    await deleteQueuedTasks();
 
     clock.advance(elapsedMs);
     await runScheduledTask('retry_stuck_video_cvs');

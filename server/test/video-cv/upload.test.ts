@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { RATE_LIMITS } from '../../src/rate-limits/limiter.ts';
 import {
   MAX_CHUNK_BYTES,
@@ -20,14 +20,7 @@ import {
   startUpload,
   uploadReadyVideo,
 } from '../support/videos.ts';
-
-let user: TestUser;
-
-beforeEach(async () => {
-  user = await createUser();
-});
-
-afterEach(() => vi.restoreAllMocks());
+import { user } from './setup.ts';
 
 function postUpload(sizeBytes: number) {
   return requestAs(user).post('/video-cv').send({ sizeBytes, durationSec: 60 });
