@@ -1,15 +1,10 @@
 import { expect, it } from 'vitest';
 import { createAccount } from '../support/accounts.ts';
-import { requestAs, requestAsBackOffice } from '../support/client.ts';
+import { requestAs } from '../support/client.ts';
+import { publishTopic } from './requests.ts';
 
 async function listTopics() {
   return (await requestAs(await createAccount()).get('/topics')).body.items;
-}
-
-function publishTopic(topic: { id: string; name: string }) {
-  return requestAsBackOffice()
-    .put('/back-office/topics')
-    .send({ items: [topic] });
 }
 
 it('starts with twenty topics', async () => {
