@@ -1,8 +1,7 @@
-import request from 'supertest';
 import { expect, it } from 'vitest';
 import { fetchJob, getAsUser, putJobs } from '../jobs/requests.ts';
+import { requestAsBackOffice } from '../support/client.ts';
 import { buildJob, publishJob } from '../support/jobs.ts';
-import { app, backOfficeHeaders } from '../support/server.ts';
 
 const COMPANY = {
   id: 'northbank',
@@ -13,7 +12,7 @@ const COMPANY = {
 };
 
 function putCompanies(items: unknown[]) {
-  return request(app).put('/back-office/companies').set(backOfficeHeaders).send({ items });
+  return requestAsBackOffice().put('/back-office/companies').send({ items });
 }
 
 async function fetchCompany(companyId: string) {

@@ -1,6 +1,6 @@
-import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
+import { requestAs } from '../support/client.ts';
 import {
   getCard,
   listDeckItemIds,
@@ -11,7 +11,7 @@ import {
 } from '../support/deck.ts';
 import { withdrawBlogPost } from '../support/insights.ts';
 import { publishJob, publishJobs } from '../support/jobs.ts';
-import { app, clock, database } from '../support/server.ts';
+import { clock, database } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 
 let user: TestUser;
@@ -22,8 +22,8 @@ beforeEach(async () => {
 });
 
 async function listSavedIds() {
-  const favourites = await request(app).get('/favourites').set(user.authHeaders);
-  const savedInsights = await request(app).get('/saved-insights').set(user.authHeaders);
+  const favourites = await requestAs(user).get('/favourites');
+  const savedInsights = await requestAs(user).get('/saved-insights');
   return [...favourites.body.items, ...savedInsights.body.items].map((item) => item.jobId ?? item.itemId);
 }
 
@@ -51,7 +51,7 @@ describe.each([
 
   it('keeps, on undo, an item that was saved before the swipe', async () => {
     await setCardStates(user, itemId, 'opened');
-    await request(app).put(savePath).set(user.authHeaders).send({});
+    await requestAs(user).put(savePath).send({});
 
     await setCardStates(user, itemId, 'saved', 'pending');
 
@@ -60,7 +60,7 @@ describe.each([
 
   it('keeps, on a repeated undo, an item that was saved after the first undo', async () => {
     await setCardStates(user, itemId, 'saved', 'pending');
-    await request(app).put(savePath).set(user.authHeaders).send({});
+    await requestAs(user).put(savePath).send({});
 
     await setCardStates(user, itemId, 'pending');
 

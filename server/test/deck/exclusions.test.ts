@@ -1,6 +1,6 @@
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
+import { requestAs } from '../support/client.ts';
 import {
   FULL_DECK_COUNTS,
   getCard,
@@ -12,7 +12,7 @@ import {
 } from '../support/deck.ts';
 import { withdrawBlogPost } from '../support/insights.ts';
 import { publishJob, publishJobs } from '../support/jobs.ts';
-import { app, clock } from '../support/server.ts';
+import { clock } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 
 describe.each([
@@ -26,14 +26,13 @@ describe.each([
     description: 'a job with an application',
     itemId: 'job-0',
     replacementId: 'job-8',
-    removeItem: (user: TestUser) =>
-      request(app).put('/applications/job-0').set(user.authHeaders).send({ stage: 'applied' }),
+    removeItem: (user: TestUser) => requestAs(user).put('/applications/job-0').send({ stage: 'applied' }),
   },
   {
     description: 'a job of a hidden company',
     itemId: 'job-0',
     replacementId: 'job-8',
-    removeItem: (user: TestUser) => request(app).put('/hidden-companies/company-0').set(user.authHeaders),
+    removeItem: (user: TestUser) => requestAs(user).put('/hidden-companies/company-0'),
   },
   {
     description: 'a withdrawn insight',
@@ -83,7 +82,7 @@ describe.each([
   ] as const)('%s', async (_expectation, status, expectedIds) => {
     const user = await createUser();
     const job = await publishJob({ id: 'original' });
-    await request(app).put(path).set(user.authHeaders).send(body);
+    await requestAs(user).put(path).send(body);
 
     await publishJobs([
       { ...job, status },

@@ -1,7 +1,7 @@
-import request from 'supertest';
 import { expect, it } from 'vitest';
 import type { Schemas } from '../../src/api/types.ts';
 import { HOUR_MS } from '../../src/clock.ts';
+import { requestAs } from '../support/client.ts';
 import {
   countDeckCards,
   FULL_DECK_COUNTS,
@@ -12,11 +12,11 @@ import {
   setCardStates,
 } from '../support/deck.ts';
 import { publishJob, publishJobs } from '../support/jobs.ts';
-import { app, clock } from '../support/server.ts';
+import { clock } from '../support/server.ts';
 import { buildProfileInput, createUser, type TestUser } from '../support/users.ts';
 
 async function saveProfile(user: TestUser, overrides: Partial<Schemas['ProfileInput']>) {
-  await request(app).put('/me/profile').set(user.authHeaders).send(buildProfileInput(overrides)).expect(200);
+  await requestAs(user).put('/me/profile').send(buildProfileInput(overrides)).expect(200);
 }
 
 it.each([

@@ -1,6 +1,6 @@
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../src/clock.ts';
+import { requestAs } from '../support/client.ts';
 import { getTimeAgo } from '../support/clock.ts';
 import {
   countDeckCards,
@@ -11,7 +11,7 @@ import {
   setCardStates,
 } from '../support/deck.ts';
 import { publishJobs } from '../support/jobs.ts';
-import { app, clock, database } from '../support/server.ts';
+import { clock, database } from '../support/server.ts';
 import { createUser } from '../support/users.ts';
 
 const AMPLE_COUNTS = { job: 25, interview: 10, blog: 10, news: 10 };
@@ -58,8 +58,8 @@ describe('composition', () => {
   it('excludes saved items', async () => {
     const user = await createUser();
     await publishContent({ job: 2, blog: 2 });
-    await request(app).put('/favourites/job-0').set(user.authHeaders).send({});
-    await request(app).put('/saved-insights/blog/blog-0').set(user.authHeaders).send({});
+    await requestAs(user).put('/favourites/job-0').send({});
+    await requestAs(user).put('/saved-insights/blog/blog-0').send({});
 
     expect(await listDeckItemIds(user)).toEqual(['job-1', 'blog-1']);
   });

@@ -1,13 +1,13 @@
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../src/clock.ts';
 import { encodeCursor } from '../../src/http/pagination.ts';
 import { createAccount } from '../support/accounts.ts';
+import { requestAs } from '../support/client.ts';
 import { getTimeAgo } from '../support/clock.ts';
 import { getFeedPage, listFeedItemIds, listFeedItems, publishContent } from '../support/deck.ts';
 import { publishBlogPost } from '../support/insights.ts';
 import { publishJob, publishJobs } from '../support/jobs.ts';
-import { app, clock } from '../support/server.ts';
+import { clock } from '../support/server.ts';
 import { createUser } from '../support/users.ts';
 
 describe('score', () => {
@@ -79,7 +79,7 @@ describe('pagination', () => {
     const user = await createUser();
     await publishJobs(300);
     await publishJob({ id: 'visible', companyId: 'other', postedAt: getTimeAgo(9 * DAY_MS) });
-    await request(app).put('/hidden-companies/northbank').set(user.authHeaders);
+    await requestAs(user).put('/hidden-companies/northbank');
 
     expect((await getFeedPage(user)).items).toMatchObject([{ itemId: 'visible' }]);
   });
@@ -93,7 +93,7 @@ describe('pagination', () => {
   ])('returns 400 for a cursor with %s', async (_description, cursor) => {
     const user = await createUser();
 
-    const response = await request(app).get('/feed').query({ cursor }).set(user.authHeaders);
+    const response = await requestAs(user).get('/feed').query({ cursor });
 
     expect([response.status, response.body.code]).toEqual([400, 'invalid_cursor']);
   });
@@ -126,7 +126,7 @@ it('lists an older duplicate once the newer one has closed', async () => {
 it.each(['/feed', '/deck'])('returns 404 from %s before onboarding', async (path) => {
   const account = await createAccount();
 
-  const response = await request(app).get(path).set(account.authHeaders);
+  const response = await requestAs(account).get(path);
 
   expect([response.status, response.body.code]).toEqual([404, 'profile_not_found']);
 });

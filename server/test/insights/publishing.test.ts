@@ -26,7 +26,7 @@ it.each([
 });
 
 it('stores nothing from a batch with an invalid item', async () => {
-  await sendArticles([buildNewsArticle(), buildNewsArticle({ topics: ['astrology'] })]);
+  await sendArticles([buildNewsArticle(), buildNewsArticle({ topics: ['astrology'] })]).expect(400);
 
   expect((await database.query('SELECT FROM insights')).rowCount).toBe(0);
 });

@@ -4,11 +4,12 @@ import { requestAs } from '../support/client.ts';
 import { publishJob, publishJobs } from '../support/jobs.ts';
 import { sentPushMessages } from '../support/push-sender.ts';
 import { clock, runScheduledTask } from '../support/server.ts';
-import { createUser } from '../support/users.ts';
+import { createUser, registerPushToken } from '../support/users.ts';
 
 async function createAlertWithNewJob(timeZone = 'Europe/London') {
-  const client = requestAs(await createUser({ timeZone }));
-  await client.put('/me/push-token').send({ token: 'device-token', platform: 'ios' }).expect(200);
+  const user = await createUser({ timeZone });
+  await registerPushToken(user, 'device-token');
+  const client = requestAs(user);
   await client
     .post('/job-alerts')
     .send({ search: { q: 'analyst' } })
@@ -54,7 +55,7 @@ it('sends nothing more when the task runs again that day', async () => {
 it('sends no second message on a day when the user travels west', async () => {
   const { client } = await createAlertWithNewJob();
   await runAlertTaskAt('2027-01-11T09:00:00Z');
-  await client.put('/me/time-zone').send({ timeZone: 'America/New_York' });
+  await client.put('/me/time-zone').send({ timeZone: 'America/New_York' }).expect(204);
   clock.advance(MINUTE_MS);
   await publishJob({ title: 'Data Analyst' });
 

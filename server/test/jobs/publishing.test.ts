@@ -70,7 +70,7 @@ describe('PUT /back-office/jobs', () => {
   });
 
   it('stores nothing from a rejected batch', async () => {
-    await putJobs([buildJob(), buildJob({ topics: ['unknown'] })]);
+    await putJobs([buildJob(), buildJob({ topics: ['unknown'] })]).expect(400);
 
     expect(await searchIds()).toEqual([]);
   });

@@ -1,18 +1,18 @@
-import request from 'supertest';
 import type { Schemas } from '../../src/api/types.ts';
-import { app, backOfficeHeaders } from '../support/server.ts';
+import { requestAs, requestAsBackOffice } from '../support/client.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 
 type SearchParameters = Schemas['JobSearch'] & { cursor?: string | null };
 
 export function putJobs(items: unknown[]) {
-  return request(app).put('/back-office/jobs').set(backOfficeHeaders).send({ items });
+  return requestAsBackOffice().put('/back-office/jobs').send({ items });
 }
 
 /** Without `user`, the request comes from a new user who lives in London. */
 export async function getAsUser(path: string, query: object = {}, user?: TestUser) {
-  const { authHeaders } = user ?? (await createUser());
-  return request(app).get(path).query(query).set(authHeaders);
+  return requestAs(user ?? (await createUser()))
+    .get(path)
+    .query(query);
 }
 
 export async function fetchJob(jobId: string): Promise<Schemas['Job']> {
@@ -50,8 +50,5 @@ export async function searchTitles(q: string) {
 }
 
 export async function hideCompany(user: TestUser, companyId: string) {
-  await request(app)
-    .put(`/hidden-companies/${companyId}`)
-    .set(user.authHeaders)
-    .ok((response) => response.ok);
+  await requestAs(user).put(`/hidden-companies/${companyId}`).expect(204);
 }

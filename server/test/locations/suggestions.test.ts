@@ -1,17 +1,16 @@
 import fc from 'fast-check';
-import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api/types.ts';
 import { parseLocation } from '../../src/locations/parse-location.ts';
 import { suggestLocations } from '../../src/locations/suggestions.ts';
 import { createAccount } from '../support/accounts.ts';
 import { requestAs } from '../support/client.ts';
-import { app, dependencies } from '../support/server.ts';
+import { dependencies } from '../support/server.ts';
 import { createUser, type TestUser } from '../support/users.ts';
 
 async function listLabels(query: object, user?: TestUser) {
-  const { authHeaders } = user ?? (await createAccount());
-  const response = await request(app).get('/locations').query(query).set(authHeaders).expect(200);
+  const client = requestAs(user ?? (await createAccount()));
+  const response = await client.get('/locations').query(query).expect(200);
   return response.body.items.map((suggestion: Schemas['LocationSuggestion']) => suggestion.label);
 }
 

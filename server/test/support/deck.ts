@@ -1,14 +1,9 @@
-import request from 'supertest';
 import type { Schemas } from '../../src/api/types.ts';
 import { MINUTE_MS } from '../../src/clock.ts';
+import { requestAs, type SignedInUser } from './client.ts';
 import { getTimeAgo } from './clock.ts';
 import { buildBlogPost, buildInterview, buildNewsArticle, publishInsights } from './insights.ts';
 import { publishJobs } from './jobs.ts';
-import { app } from './server.ts';
-
-interface SignedInUser {
-  authHeaders: Record<string, string>;
-}
 
 type ItemCounts = Partial<Record<Schemas['DeckCard']['itemType'], number>>;
 
@@ -37,7 +32,7 @@ export async function publishContent({ job = 0, interview = 0, blog = 0, news = 
 }
 
 export async function getDeck(user: SignedInUser): Promise<Schemas['Deck']> {
-  return (await request(app).get('/deck').set(user.authHeaders).expect(200)).body;
+  return (await requestAs(user).get('/deck').expect(200)).body;
 }
 
 export async function listDeckItemIds(user: SignedInUser) {
@@ -57,7 +52,7 @@ export async function getCard(user: SignedInUser, itemId: string) {
 }
 
 export function postCardState(user: SignedInUser, cardId: string, state: Schemas['CardState']) {
-  return request(app).post(`/deck/${cardId}/state`).set(user.authHeaders).send({ state });
+  return requestAs(user).post(`/deck/${cardId}/state`).send({ state });
 }
 
 /** Applies `states` in order to today's card for `itemId`. */
@@ -70,7 +65,7 @@ export async function getFeedPage(
   user: SignedInUser,
   query: { nearMe?: boolean; cursor?: string | null } = {},
 ): Promise<Schemas['FeedPage']> {
-  return (await request(app).get('/feed').query(query).set(user.authHeaders).expect(200)).body;
+  return (await requestAs(user).get('/feed').query(query).expect(200)).body;
 }
 
 /** Reads every page. */
