@@ -26,7 +26,7 @@ export interface MatchCriteria {
   postedSince?: Date;
 }
 
-export interface PageRequest {
+interface PageRequest {
   /** The last job of the previous page. */
   after?: [postedAt: string, jobId: string];
   limit: number;
@@ -37,6 +37,7 @@ export interface PageRequest {
  * statement scans the newest documents, then looks older ones up in time windows of growing length, then
  * looks up the rest. PostgreSQL runs these steps in order and stops at the limit, so the rows that it reads
  * depend on the limit and not on the size of the catalogue. An outer ORDER BY would run every step.
+ * A Parallel Append would interleave the steps, but no worker can scan a MATERIALIZED CTE, which rules it out.
  *
  * The planner overestimates the matches of common terms that rarely occur together, so it gets no choice:
  * `(SELECT $n)` hides a value from it, `IS TRUE` keeps a condition out of the indexes, and `OFFSET 0` keeps
