@@ -1,75 +1,10 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import type { VideoCv } from '../../src/services/api/types';
-import {
-  buildProblem,
-  buildVideoCv,
-  type FakeApi,
-  flushUpdates,
-  openTab,
-  pressButton,
-  renderApp,
-  type RenderAppOptions,
-  throwNetworkError,
-} from '../support';
-import { RECORDING_BYTES } from '../support/fakeVideoServices';
+import { advanceTime, openTab, pressButton, renderApp, type RenderAppOptions } from '../support';
+import { addUploadHandlers } from './uploadHandlers';
 
-export const MIDPOINT_OFFSET = RECORDING_BYTES / 2;
-
-type ChunkFault = 'lostRequest' | 'lostResponse' | 'duplicateRequest';
-
-/** Adds the upload operations to `api`, with the server's offset rule. */
-export function addUploadHandlers(api: FakeApi) {
-  let midpointFault: ChunkFault | undefined;
-  const findVideo = (id: string) => api.data.videoCvs.find((video) => video.id === id);
-
-  api.setHandler('POST /video-cv', ({ body }) => {
-    const video = buildVideoCv({ ...body, state: 'uploading', uploadedBytes: 0, playbackUrl: undefined });
-    api.data.videoCvs.unshift(video);
-    return { id: video.id, uploadUrl: `https://api.example.com/video-cv/${video.id}/chunk` };
-  });
-
-  api.setHandler('PUT /video-cv/{id}/chunk', ({ params, query }) => {
-    const video = findVideo(params.id);
-    if (!video) return buildProblem(404, 'video_cv_not_found');
-    if (Number(query.offset) !== video.uploadedBytes) return buildProblem(409, 'offset_mismatch');
-
-    const fault = video.uploadedBytes === MIDPOINT_OFFSET ? midpointFault : undefined;
-    if (fault) midpointFault = undefined;
-    if (fault === 'lostRequest') throwNetworkError();
-    video.uploadedBytes += Number(query.sizeBytes);
-    if (fault === 'lostResponse') throwNetworkError();
-    return fault === 'duplicateRequest' ? buildProblem(409, 'offset_mismatch') : video;
-  });
-
-  api.setHandler('POST /video-cv/{id}/complete', ({ params }) => {
-    const video = findVideo(params.id);
-    if (!video) return buildProblem(404, 'video_cv_not_found');
-    if (video.uploadedBytes !== video.sizeBytes) return buildProblem(409, 'upload_incomplete');
-    if (video.state === 'uploading') video.state = 'processing';
-    return video;
-  });
-
-  return {
-    /** Applies `fault` once, to the chunk that starts at 50%. */
-    setMidpointFault: (fault: ChunkFault) => void (midpointFault = fault),
-    getSentOffsetsMib: () =>
-      api.getRequests('PUT /video-cv/{id}/chunk').map(({ query }) => Number(query.offset) / 1024 ** 2),
-    finishProcessing() {
-      const [video] = api.data.videoCvs;
-      api.data.videoCvs = [
-        { ...video, state: 'ready', playbackUrl: `https://api.example.com/media/${video.id}` },
-      ];
-    },
-    failProcessing(failureReason: VideoCv['failureReason']) {
-      Object.assign(api.data.videoCvs[0], { state: 'failed', failureReason });
-    },
-  };
-}
-
-export async function advanceSeconds(durationSec: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
-  await flushUpdates();
+export function advanceSeconds(durationSec: number) {
+  return advanceTime(durationSec * 1000);
 }
 
 export function getTile() {
@@ -77,10 +12,10 @@ export function getTile() {
 }
 
 export async function openProfile(options?: RenderAppOptions<object>) {
+  jest.useFakeTimers();
   const app = await renderApp(options);
   const server = addUploadHandlers(app.api);
   await openTab('Profile');
-  jest.useFakeTimers();
   return { ...app, server };
 }
 

@@ -1,6 +1,6 @@
-import { selectVideoUpload } from '../../src/store/video-cv/uploadSlice';
-import { writeStoredSlice } from '../support';
-import { launchStore } from '../support/launchStore';
+import { selectVideoUpload } from '../../../src/store/video-cv/uploadSlice';
+import { writeStoredSlice } from '../../support';
+import { launchStore } from '../../support/launchStore';
 
 it('reads an upload that storage version 1 wrote', async () => {
   const upload = {
