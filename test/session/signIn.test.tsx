@@ -91,12 +91,10 @@ describe('a stored session', () => {
   });
 
   it.each([-1, 1])('survives a device clock that is off by %d day', async (dayCount) => {
+    jest.useFakeTimers();
     const { api, relaunchApp } = await renderApp();
     api.auth.expireAccessTokens();
-    jest.useFakeTimers({
-      now: new Date(getRelativeTimestamp(dayCount)),
-      doNotFake: ['clearInterval', 'setInterval', 'clearTimeout', 'setTimeout'],
-    });
+    jest.setSystemTime(new Date(getRelativeTimestamp(dayCount)));
 
     await relaunchApp();
 
