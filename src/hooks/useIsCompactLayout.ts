@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
 import { COMPACT_WINDOW_HEIGHT } from '../theme';
+import { useFontScale } from './useFontScale';
 
 /** True when the window is short for the user's text size. */
 export function useIsCompactLayout(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / Math.max(1, fontScale) < COMPACT_WINDOW_HEIGHT;
+  return useWindowDimensions().height / useFontScale() < COMPACT_WINDOW_HEIGHT;
 }

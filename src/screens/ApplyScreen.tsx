@@ -42,7 +42,7 @@ export function ApplyScreen({ navigation, route }: RootScreenProps<'Apply'>): Re
   return (
     // WKWebView insets its own content for the keyboard; Android's edge-to-edge window does not resize.
     <KeyboardAvoidingView enabled={Platform.OS === 'android'} behavior="padding" style={styles.fill}>
-      <Screen>
+      <Screen hasBottomInset>
         <BrowserHeader
           url={page.url}
           progress={page.hasError ? 1 : page.progress}

@@ -18,7 +18,7 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
   const gradientsByItemId = getAlternatingGradients(newsQuery.data ?? []);
 
   return (
-    <Screen>
+    <Screen hasBottomInset>
       <View style={styles.content}>
         <BackHeader
           variant="close"

@@ -15,7 +15,7 @@ export function WelcomeScreen(): ReactElement {
   const isCompact = useIsCompactLayout();
 
   return (
-    <Screen hasTopInset={false}>
+    <Screen hasTopInset={false} hasBottomInset>
       <StatusBar style="light" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <WelcomeHero />

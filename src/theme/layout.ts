@@ -5,7 +5,7 @@ export const radii = { badge: 8, tile: 12, card: 16, control: 16, sheet: 24, ful
 /** Minimum heights in points. */
 export const sizes = { touchTarget: 44, control: 52 } as const;
 
-/** The `contentContainerStyle` of a screen's list or scroll view. */
+/** The spacing of a screen's content. */
 export const scrollContentStyle = {
   flexGrow: 1,
   gap: spacing.md,
@@ -16,3 +16,6 @@ export const scrollContentStyle = {
 
 /** Below this window height, artwork shrinks to leave room for text and actions. */
 export const COMPACT_WINDOW_HEIGHT = 700;
+
+/** Below this window width, relative to the text size, rows omit their artwork. */
+export const NARROW_WINDOW_WIDTH = 270;

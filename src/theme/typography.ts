@@ -37,5 +37,12 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
 
-/** The limit for text that is already large, or that shares one row with other controls. */
+/** The limit for text in a fixed area, such as a header or an action bar. */
 export const COMPACT_MAX_FONT_SCALE = 1.4;
+
+/** Larger styles grow less, which keeps the styles in the same order of size. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.8,
+};

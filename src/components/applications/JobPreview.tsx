@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { JobSummary } from '../../services/api/types';
 import { radii, spacing } from '../../theme';
-import { CompanyLogo, Text } from '../ui';
+import { CompanyLogo, OptionalArtwork, Text } from '../ui';
 
 /** Names the job that a sheet is about. */
 export function JobPreview({ job }: { job: JobSummary }): ReactElement {
@@ -12,7 +12,9 @@ export function JobPreview({ job }: { job: JobSummary }): ReactElement {
 
   return (
     <View style={styles.preview}>
-      <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} size={44} />
+      <OptionalArtwork>
+        <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} size={44} />
+      </OptionalArtwork>
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {job.title}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { Application, ApplicationStage } from '../../services/api/types';
 import { radii, spacing, tones } from '../../theme';
 import { APPLICATION_STAGES } from '../jobs/applicationStages';
@@ -17,6 +18,7 @@ interface StageCountsProps {
 
 export function StageCounts({ applications, selectedStage, onSelect }: StageCountsProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card role="group" aria-label="Filter by stage" style={styles.card}>
@@ -31,7 +33,11 @@ export function StageCounts({ applications, selectedStage, onSelect }: StageCoun
             role="checkbox"
             aria-label={`${label}: ${count}`}
             aria-checked={isSelected}
-            style={[styles.stage, isSelected && { backgroundColor: colors[background] }]}
+            style={[
+              styles.stage,
+              isNarrow && styles.halfWidth,
+              isSelected && { backgroundColor: colors[background] },
+            ]}
             onPress={() => onSelect(isSelected ? undefined : stage)}
           >
             <Text variant="heading" color={count > 0 ? foreground : 'textSecondary'}>
@@ -57,4 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
   },
+  halfWidth: { minWidth: '40%' },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { ApplicationStage } from '../../services/api/types';
 import { radii, sizes, spacing, tones } from '../../theme';
 import { APPLICATION_STAGES } from '../jobs/applicationStages';
@@ -18,7 +19,7 @@ interface StagePickerProps {
 
 export function StagePicker({ value, onChange }: StagePickerProps): ReactElement {
   const { colors } = useTheme();
-  const flexBasis = MIN_OPTION_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
 
   return (
     <View role="radiogroup" aria-label="Stage" style={styles.options}>
@@ -39,7 +40,7 @@ export function StagePicker({ value, onChange }: StagePickerProps): ReactElement
             ]}
             onPress={() => onChange(stage)}
           >
-            <Icon name={icon} size={18} color={foreground} />
+            <Icon isInline name={icon} size={18} color={foreground} />
             <Text variant="bodyStrong" color={isSelected ? foreground : 'textPrimary'}>
               {label}
             </Text>

@@ -28,16 +28,17 @@ export function StageTimeline({ stageChanges }: { stageChanges: StageChange[] })
               />
               <View style={[styles.connector, !isCurrent && connectorColor]} />
             </View>
-            <Text
-              variant={isCurrent ? 'captionStrong' : 'caption'}
-              color={isCurrent ? tones[tone].foreground : 'textSecondary'}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="right" style={styles.date}>
-              {formatCalendarDate(changedAt)}
-            </Text>
+            <View style={styles.text}>
+              <Text
+                variant={isCurrent ? 'captionStrong' : 'caption'}
+                color={isCurrent ? tones[tone].foreground : 'textSecondary'}
+              >
+                {label}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {formatCalendarDate(changedAt)}
+              </Text>
+            </View>
           </View>
         );
       })}
@@ -50,6 +51,12 @@ const styles = StyleSheet.create({
   track: { alignSelf: 'stretch', alignItems: 'center' },
   connector: { flex: 1, width: 2 },
   dot: { width: 10, height: 10, borderRadius: radii.full, borderWidth: 2 },
-  label: { paddingVertical: spacing.xs },
-  date: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -1,14 +1,15 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsCardCompact } from '../../hooks/useIsCardCompact';
+import { useCardLayout } from '../../hooks/useCardLayout';
+import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../theme';
 import { CARD_DEPTH_OFFSET } from './SwipeCard';
 
 const REGULAR_BUTTON_SIZE = 64;
-// Both heights are at the default text size, and grow with it.
-const MIN_WINDOW_HEIGHT = 540;
-const MIN_STACK_HEIGHT = 240;
+// A scrolling stack is tall enough for a card's longest text.
+const CARD_PADDING_HEIGHT = 140;
+const CARD_TEXT_HEIGHT = 170;
 
 interface CardStackLayoutProps {
   renderButtons: (buttonSize: number) => ReactNode;
@@ -19,17 +20,21 @@ export function CardStackLayout({
   renderButtons,
   children,
 }: PropsWithChildren<CardStackLayoutProps>): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsCardCompact();
+  const fontScale = useFontScale();
+  const layout = useCardLayout();
+  const isCompact = layout !== 'regular';
   const buttonSize = isCompact ? sizes.control : REGULAR_BUTTON_SIZE;
   const cards = <View style={styles.cards}>{children}</View>;
 
   return (
     <>
-      {height < MIN_WINDOW_HEIGHT * fontScale ? (
+      {layout === 'scrolling' ? (
         <ScrollView
           testID="card-stack-scroll-view"
-          contentContainerStyle={{ flexGrow: 1, minHeight: MIN_STACK_HEIGHT * fontScale }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            minHeight: CARD_PADDING_HEIGHT + CARD_TEXT_HEIGHT * fontScale,
+          }}
         >
           {cards}
         </ScrollView>

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCardCompact } from '../../hooks/useIsCardCompact';
+import { useCardLayout } from '../../hooks/useCardLayout';
 import type { ContentItem } from '../../services/api/types';
 import { type GradientName, spacing } from '../../theme';
-import { formatInsightDuration, getInsightSource, getInsightTitle } from '../../utils/insightFormatting';
-import { formatCompanyAndLocation } from '../../utils/jobFormatting';
 import { JobBadges } from '../jobs/JobBadges';
 import { MatchReason } from '../jobs/MatchReason';
 import { Divider, Text } from '../ui';
 import { ContentCardCover } from './ContentCardCover';
 import { ContentCardLogoRow } from './ContentCardLogoRow';
+import { LargeTextCard } from './LargeTextCard';
+import { getCardText } from './getCardText';
 
 interface ContentCardProps {
   content: ContentItem;
@@ -20,23 +20,16 @@ interface ContentCardProps {
   gradient?: GradientName;
 }
 
-function getCardText(content: ContentItem): { title: string; source: string } {
-  if (content.itemType === 'job') {
-    return { title: content.item.title, source: formatCompanyAndLocation(content.item) };
-  }
-  return {
-    title: getInsightTitle(content),
-    source: [getInsightSource(content), formatInsightDuration(content)].filter(Boolean).join(' · '),
-  };
-}
-
 /** The face of a card in a CardStack. */
 export const ContentCard = memo(function ContentCard({
   content,
   reason,
   gradient,
 }: ContentCardProps): ReactElement {
-  const isCompact = useIsCardCompact();
+  const layout = useCardLayout();
+  if (layout === 'scrolling') return <LargeTextCard content={content} reason={reason} gradient={gradient} />;
+
+  const isCompact = layout === 'compact';
   const { title, source } = getCardText(content);
   const job = content.itemType === 'job' ? content.item : undefined;
 
@@ -62,7 +55,7 @@ export const ContentCard = memo(function ContentCard({
         {reason !== undefined && (
           <>
             <Divider />
-            <MatchReason reason={reason} />
+            <MatchReason reason={reason} numberOfLines={2} />
           </>
         )}
       </View>

@@ -21,6 +21,7 @@ export function ContentCardCover({ content, gradient, isCompact }: ContentCardCo
       topicIds={content.item.topics}
       imageUrl={getCoverImageUrl(content)}
       gradient={gradient}
+      topInset={content.itemType === 'job' ? spacing.xxxl : 0}
       style={styles.cover}
     >
       <BadgeRow style={[styles.badges, { padding: isCompact ? spacing.md : spacing.lg }]}>

@@ -2,10 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCompanyHiding } from '../../hooks/useCompanyHiding';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { HiddenCompany } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/dateFormatting';
-import { Card, CompanyLogo, Text, TextLink } from '../ui';
+import { Card, CompanyLogo, OptionalArtwork, Text, TextLink } from '../ui';
 
 export const HiddenCompanyRow = memo(function HiddenCompanyRow({
   companyId,
@@ -14,10 +15,13 @@ export const HiddenCompanyRow = memo(function HiddenCompanyRow({
   createdAt,
 }: HiddenCompany): ReactElement {
   const { isSubmitting, setIsHidden } = useCompanyHiding(companyId, companyName);
+  const isNarrow = useIsNarrowLayout();
 
   return (
-    <Card style={styles.card}>
-      <CompanyLogo name={companyName} logoUrl={companyLogoUrl} />
+    <Card style={isNarrow ? styles.column : styles.row}>
+      <OptionalArtwork>
+        <CompanyLogo name={companyName} logoUrl={companyLogoUrl} />
+      </OptionalArtwork>
       <View style={styles.text}>
         <Text variant="cardTitle" numberOfLines={3}>
           {companyName}
@@ -38,6 +42,7 @@ export const HiddenCompanyRow = memo(function HiddenCompanyRow({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  column: { alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import { useInsightList } from '../../hooks/useInsightList';
 import { useListBlogCategoriesQuery } from '../../store/api/insightEndpoints';
 import { spacing } from '../../theme';
 import { formatBlogCategory } from '../../utils/insightFormatting';
-import { Chip, ChipGroup } from '../ui';
+import { Chip, ChipGroup, FontScaleLimit } from '../ui';
 import { InsightList } from './InsightList';
 import { InsightRowSkeleton } from './InsightRowSkeleton';
 
@@ -18,17 +18,19 @@ export function BlogPostList(): ReactElement {
   return (
     <>
       <View style={styles.chips}>
-        <ChipGroup label="Blog categories" role="radiogroup" layout="scroll">
-          {[undefined, ...(categoriesQuery.data ?? [])].map((category) => (
-            <Chip
-              key={category ?? ''}
-              role="radio"
-              label={category === undefined ? 'All posts' : formatBlogCategory(category)}
-              isSelected={category === selectedCategory}
-              onPress={() => setSelectedCategory(category)}
-            />
-          ))}
-        </ChipGroup>
+        <FontScaleLimit>
+          <ChipGroup label="Blog categories" role="radiogroup" layout="scroll">
+            {[undefined, ...(categoriesQuery.data ?? [])].map((category) => (
+              <Chip
+                key={category ?? ''}
+                role="radio"
+                label={category === undefined ? 'All posts' : formatBlogCategory(category)}
+                isSelected={category === selectedCategory}
+                onPress={() => setSelectedCategory(category)}
+              />
+            ))}
+          </ChipGroup>
+        </FontScaleLimit>
       </View>
       <InsightList
         query={{

@@ -5,7 +5,7 @@ import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { BlogItem } from '../../services/api/types';
 import { radii, spacing } from '../../theme';
 import { formatBlogCategory, formatInsightDuration } from '../../utils/insightFormatting';
-import { Card, Text, Touchable } from '../ui';
+import { Card, OptionalArtwork, Text, Touchable } from '../ui';
 import { InsightCover } from './InsightCover';
 
 export const BlogPostRow = memo(function BlogPostRow({ insight }: { insight: BlogItem }): ReactElement {
@@ -23,11 +23,13 @@ export const BlogPostRow = memo(function BlogPostRow({ insight }: { insight: Blo
           <Text variant="cardTitle" numberOfLines={4}>
             {post.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {post.authorName}
           </Text>
         </View>
-        <InsightCover insight={insight} style={styles.cover} />
+        <OptionalArtwork>
+          <InsightCover insight={insight} style={styles.cover} />
+        </OptionalArtwork>
       </Touchable>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Text } from '../ui';
+import { OptionalArtwork, Text } from '../ui';
 
 export const BYLINE_IMAGE_SIZE = 44;
 
@@ -15,7 +15,7 @@ interface BylineProps {
 export function Byline({ image, name, detail }: BylineProps): ReactElement {
   return (
     <View style={styles.byline}>
-      {image}
+      <OptionalArtwork>{image}</OptionalArtwork>
       <View style={styles.text}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textSecondary">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
-import { GradientBackdrop, Icon, type IconName, Text } from '../ui';
+import { GradientBackdrop, Icon, OptionalArtwork, Text, type IconName } from '../ui';
 
 interface GradientPanelProps {
   icon: IconName;
@@ -19,9 +19,11 @@ export function GradientPanel({ icon, title, message, accessory }: GradientPanel
   return (
     <View style={styles.panel}>
       <GradientBackdrop gradient="navy" focusX={0.1} />
-      <View style={styles.tile}>
-        <Icon name={icon} size={24} color="onHighlight" />
-      </View>
+      <OptionalArtwork>
+        <View style={styles.tile}>
+          <Icon name={icon} size={24} color="onHighlight" />
+        </View>
+      </OptionalArtwork>
       <View style={styles.text}>
         <Text variant="cardTitle" color="onMedia">
           {title}

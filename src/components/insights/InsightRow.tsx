@@ -6,7 +6,7 @@ import type { InsightItem } from '../../services/api/types';
 import { radii, spacing } from '../../theme';
 import { formatInsightDuration, getInsightSource, getInsightTitle } from '../../utils/insightFormatting';
 import { MatchReason } from '../jobs/MatchReason';
-import { Badge, Card, ContentTypeBadge, Text, Touchable } from '../ui';
+import { Badge, Card, ContentTypeBadge, OptionalArtwork, Text, Touchable } from '../ui';
 import { InsightCover } from './InsightCover';
 import { SaveInsightButton } from './SaveInsightButton';
 
@@ -30,7 +30,9 @@ export const InsightRow = memo(function InsightRow({
     <Card testID={`insight-row-${insight.itemType}`} hasPadding={false} isMuted={isWithdrawn}>
       <Touchable style={styles.content} onPress={() => openContentItem(insight)}>
         <View style={styles.row}>
-          <InsightCover insight={insight} style={[styles.cover, isWithdrawn && styles.withdrawnCover]} />
+          <OptionalArtwork>
+            <InsightCover insight={insight} style={[styles.cover, isWithdrawn && styles.withdrawnCover]} />
+          </OptionalArtwork>
           <View style={styles.text}>
             <View style={styles.labels}>
               {isWithdrawn ? (
@@ -39,7 +41,7 @@ export const InsightRow = memo(function InsightRow({
                 <ContentTypeBadge itemType={insight.itemType} />
               )}
               {duration !== undefined && !isWithdrawn && (
-                <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.duration}>
+                <Text variant="caption" color="textSecondary">
                   {duration}
                 </Text>
               )}
@@ -69,7 +71,12 @@ const styles = StyleSheet.create({
   cover: { width: '27%', aspectRatio: 1, borderRadius: radii.tile },
   withdrawnCover: { opacity: 0.4 },
   text: { flex: 1, gap: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.xxl },
-  duration: { flexShrink: 1 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingRight: spacing.xxl,
+  },
   heart: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

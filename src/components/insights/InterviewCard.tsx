@@ -36,7 +36,7 @@ export function InterviewCard({ interview, overline, style }: InterviewCardProps
           <Text variant="cardTitle" numberOfLines={2}>
             {interview.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {getInsightSource(insight)}
           </Text>
         </View>

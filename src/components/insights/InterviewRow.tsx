@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { InterviewItem } from '../../services/api/types';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
@@ -19,10 +20,11 @@ export const InterviewRow = memo(function InterviewRow({
 }): ReactElement {
   const styles = useStyles();
   const openContentItem = useOpenContentItem();
+  const isNarrow = useIsNarrowLayout();
   const { item: interview } = insight;
 
   return (
-    <Touchable style={styles.row} onPress={() => openContentItem(insight)}>
+    <Touchable style={isNarrow ? styles.column : styles.row} onPress={() => openContentItem(insight)}>
       <InsightCover insight={insight} style={styles.thumbnail}>
         <View style={styles.duration}>
           <Text variant="badge" color="onMedia" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
@@ -45,6 +47,7 @@ export const InterviewRow = memo(function InterviewRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.sm, marginBottom: spacing.md },
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.tile },
   duration: {
     position: 'absolute',
@@ -54,5 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.badge / 2,
     backgroundColor: colors.mediaBackground,
   },
-  text: { flex: 1, gap: spacing.xs },
+  text: { flexShrink: 1, gap: spacing.xs },
 }));

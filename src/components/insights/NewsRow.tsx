@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { NewsItem } from '../../services/api/types';
 import { radii, spacing } from '../../theme';
-import { Text, Touchable } from '../ui';
+import { OptionalArtwork, Text, Touchable } from '../ui';
 import { InsightCover } from './InsightCover';
 import { NewsSource } from './NewsSource';
 
@@ -28,7 +28,11 @@ export const NewsRow = memo(function NewsRow({ insight }: { insight: NewsItem })
             </Text>
           )}
         </View>
-        {article.imageUrl !== null && <InsightCover insight={insight} style={styles.cover} />}
+        {article.imageUrl !== null && (
+          <OptionalArtwork>
+            <InsightCover insight={insight} style={styles.cover} />
+          </OptionalArtwork>
+        )}
       </View>
     </Touchable>
   );

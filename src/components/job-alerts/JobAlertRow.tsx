@@ -6,7 +6,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { API_LIMITS } from '../../services/api/limits.generated';
 import type { JobAlert, Topic } from '../../services/api/types';
 import { sizes, spacing } from '../../theme';
-import { Badge, Card, IconButton, IconTile, Spinner, Text, Touchable } from '../ui';
+import { Badge, Card, IconButton, IconTile, OptionalArtwork, Spinner, Text, Touchable } from '../ui';
 import { describeJobSearch } from './describeJobSearch';
 
 interface JobAlertRowProps {
@@ -33,7 +33,9 @@ export const JobAlertRow = memo(function JobAlertRow({ alert, topics = [] }: Job
         style={styles.content}
         onPress={() => navigation.navigate('JobAlertResults', { alertId: alert.id, search: alert.search })}
       >
-        <IconTile icon={hasNewJobs ? 'notifications' : 'notifications-outline'} tone={tone} size={44} />
+        <OptionalArtwork>
+          <IconTile icon={hasNewJobs ? 'notifications' : 'notifications-outline'} tone={tone} size={44} />
+        </OptionalArtwork>
         <View style={styles.text}>
           <Text variant="cardTitle" numberOfLines={3}>
             {title}

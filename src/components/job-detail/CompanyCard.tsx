@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { JobSummary } from '../../services/api/types';
 import { useGetCompanyQuery } from '../../store/api/companyEndpoints';
 import { spacing } from '../../theme';
-import { Card, CompanyLogo, Icon, Text, Touchable } from '../ui';
+import { Card, CompanyLogo, Icon, OptionalArtwork, Text, Touchable } from '../ui';
 
 interface CompanyCardProps {
   job: JobSummary;
@@ -18,7 +18,9 @@ export function CompanyCard({ job, onPress }: CompanyCardProps): ReactElement {
     <Card hasPadding={false}>
       <Touchable style={styles.content} onPress={() => onPress()}>
         <View style={styles.header}>
-          <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} size={44} />
+          <OptionalArtwork>
+            <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} size={44} />
+          </OptionalArtwork>
           <View style={styles.titles}>
             <Text variant="cardTitle">About {job.company}</Text>
             <Text variant="captionStrong" color="accent">

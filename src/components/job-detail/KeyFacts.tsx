@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import type { JobSummary } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatDeadline } from '../../utils/jobDeadline';
@@ -58,7 +59,7 @@ export function KeyFacts({ job }: { job: JobSummary }): ReactElement {
 }
 
 function Fact({ icon, label, value, missingText = 'Not stated', isFullWidth }: FactProps): ReactElement {
-  const columnWidth = MIN_COLUMN_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const columnWidth = MIN_COLUMN_WIDTH * useFontScale();
 
   return (
     <View

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { JobFilters } from '../../hooks/useJobSearch';
 import { API_LIMITS } from '../../services/api/limits.generated';
 import { spacing } from '../../theme';
-import { IconButton, LargeTitleHeader, SearchField, TextLink } from '../ui';
+import { FontScaleLimit, IconButton, LargeTitleHeader, SearchField, TextLink } from '../ui';
 import { FilterChips } from './FilterChips';
 import { FilterSheet, type FilterSheetScope } from './FilterSheet';
 import { getActiveFilterNames } from './jobFilters';
@@ -75,7 +75,9 @@ export function JobSearchHeader({
           )}
         </View>
       </LargeTitleHeader>
-      <FilterChips filters={filters} onChange={onFiltersChange} onOpenSheet={openSheet} />
+      <FontScaleLimit>
+        <FilterChips filters={filters} onChange={onFiltersChange} onOpenSheet={openSheet} />
+      </FontScaleLimit>
       <FilterSheet
         isVisible={isSheetVisible}
         scope={sheetScope}

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { JobSummary } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatCompanyAndLocation } from '../../utils/jobFormatting';
-import { CompanyLogo, Text } from '../ui';
+import { CompanyLogo, OptionalArtwork, Text } from '../ui';
 
 export function JobCardHeader({ job, isMuted }: { job: JobSummary; isMuted: boolean }): ReactElement {
   return (
     <View style={styles.header}>
-      <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} isMuted={isMuted} />
+      <OptionalArtwork>
+        <CompanyLogo name={job.company} logoUrl={job.companyLogoUrl} isMuted={isMuted} />
+      </OptionalArtwork>
       <View style={styles.text}>
         <Text
           variant="cardTitle"

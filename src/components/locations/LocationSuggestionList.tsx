@@ -6,7 +6,7 @@ import { radii, spacing } from '../../theme';
 import { Divider, Icon, Text, Touchable, type IconName } from '../ui';
 
 const MAX_SUGGESTION_COUNT = 3;
-const ROW_HEIGHT = 48;
+const ROW_HEIGHT = 52;
 
 /** The `bottomOffset` at which a FormScrollView keeps every suggestion above the keyboard. */
 export const SUGGESTIONS_BOTTOM_OFFSET = MAX_SUGGESTION_COUNT * ROW_HEIGHT + spacing.xxxl;
@@ -39,9 +39,11 @@ export function LocationSuggestionList({ suggestions, onSelect }: LocationSugges
             <Icon name={KIND_ICONS[suggestion.kind]} color="accent" />
             <View style={styles.names}>
               <Text variant="bodyStrong">{suggestion.name}</Text>
-              <Text variant="caption" color="textSecondary">
-                {formatArea(suggestion)}
-              </Text>
+              {formatArea(suggestion) !== '' && (
+                <Text variant="caption" color="textSecondary">
+                  {formatArea(suggestion)}
+                </Text>
+              )}
             </View>
           </Touchable>
         </Fragment>
@@ -62,9 +64,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     minHeight: ROW_HEIGHT,
     paddingVertical: spacing.xs,
   },
-  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  names: { flex: 1 },
 }));

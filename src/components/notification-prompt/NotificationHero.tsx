@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThemeScope } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
-import { GradientBackdrop } from '../ui';
+import { FontScaleLimit, GradientBackdrop } from '../ui';
 import { NotificationPreview } from './NotificationPreview';
 
 /** An illustration that takes the height left over by the rest of the screen. */
@@ -11,22 +11,24 @@ export function NotificationHero({ isCompact }: { isCompact: boolean }): ReactEl
   return (
     <View aria-hidden style={styles.hero}>
       <GradientBackdrop gradient="blue" focusY={0.5} />
-      <ThemeScope colorScheme="light">
-        <NotificationPreview
-          title="Profile unlocked"
-          body="See which company it was"
-          time="now"
-          style={styles.tiltedLeft}
-        />
-        {!isCompact && (
+      <FontScaleLimit maximum={1}>
+        <ThemeScope colorScheme="light">
           <NotificationPreview
-            title="Your daily deck is ready"
-            body="Jobs and advice, picked for you"
-            time="9:00"
-            style={styles.tiltedRight}
+            title="Profile unlocked"
+            body="See which company it was"
+            time="now"
+            style={styles.tiltedLeft}
           />
-        )}
-      </ThemeScope>
+          {!isCompact && (
+            <NotificationPreview
+              title="Your daily deck is ready"
+              body="Jobs and advice, picked for you"
+              time="9:00"
+              style={styles.tiltedRight}
+            />
+          )}
+        </ThemeScope>
+      </FontScaleLimit>
     </View>
   );
 }

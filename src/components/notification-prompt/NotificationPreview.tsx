@@ -12,7 +12,7 @@ interface NotificationPreviewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A picture of a system notification. Its text is part of the picture, so it does not scale. */
+/** A picture of a system notification. */
 export function NotificationPreview({ title, body, time, style }: NotificationPreviewProps): ReactElement {
   const styles = useStyles();
 
@@ -24,14 +24,14 @@ export function NotificationPreview({ title, body, time, style }: NotificationPr
       </View>
       <View style={styles.fill}>
         <View style={styles.titleRow}>
-          <Text variant="captionStrong" numberOfLines={1} allowFontScaling={false} style={styles.fill}>
+          <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+          <Text variant="caption" color="textSecondary">
             {time}
           </Text>
         </View>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} allowFontScaling={false}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {body}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
-import { IconButton, Text, TextLink } from '../ui';
+import { FontScaleLimit, IconButton, Text, TextLink } from '../ui';
 
 interface OnboardingHeaderProps {
   stepIndex: number;
@@ -21,21 +21,23 @@ export function OnboardingHeader({
   const position = `${stepIndex + 1} of ${stepCount}`;
 
   return (
-    <View style={styles.header}>
-      {stepIndex === 0 ? (
-        <TextLink label="Sign out" size="small" style={styles.signOut} onPress={() => onSignOut()} />
-      ) : (
-        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-      )}
-      <View accessible role="progressbar" aria-label={`Step ${position}`} style={styles.progress}>
-        {Array.from({ length: stepCount }, (_, index) => (
-          <View key={index} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
-        ))}
-        <Text variant="caption" color="textSecondary" style={styles.position}>
-          {position}
-        </Text>
+    <FontScaleLimit>
+      <View style={styles.header}>
+        {stepIndex === 0 ? (
+          <TextLink label="Sign out" size="small" style={styles.signOut} onPress={() => onSignOut()} />
+        ) : (
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+        )}
+        <View accessible role="progressbar" aria-label={`Step ${position}`} style={styles.progress}>
+          {Array.from({ length: stepCount }, (_, index) => (
+            <View key={index} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
+          ))}
+          <Text variant="caption" color="textSecondary" style={styles.position}>
+            {position}
+          </Text>
+        </View>
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

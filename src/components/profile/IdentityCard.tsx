@@ -6,7 +6,7 @@ import { useTopics } from '../../hooks/useTopics';
 import type { Profile } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { SEEKING_STATUSES, STUDY_LEVEL_LABELS } from '../profile-form/profileOptions';
-import { Avatar, Badge, BadgeRow, Card, IconButton, Text } from '../ui';
+import { Avatar, Badge, BadgeRow, Card, IconButton, OptionalArtwork, Text } from '../ui';
 
 const MAX_HEADING_NAME_LENGTH = 28;
 
@@ -25,7 +25,9 @@ export function IdentityCard({ profile, onEdit }: IdentityCardProps): ReactEleme
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Avatar name={profile.displayName} size={isCompact ? 48 : 64} />
+        <OptionalArtwork>
+          <Avatar name={profile.displayName} size={isCompact ? 48 : 64} />
+        </OptionalArtwork>
         <View style={styles.text}>
           <Text role="heading" variant={hasDetailsBesideAvatar ? 'heading' : 'subheading'}>
             {profile.displayName}
@@ -73,7 +75,7 @@ function ProfileDetails({ profile }: { profile: Profile }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, marginLeft: spacing.md },
-  edit: { marginRight: -spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  edit: { marginHorizontal: -spacing.md },
 });

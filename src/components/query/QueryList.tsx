@@ -4,14 +4,14 @@ import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { hasQueryFailed, type ListQueryState } from '../../hooks/queryState';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { scrollContentStyle, spacing } from '../../theme';
-import { NextPageFooter } from '../ui';
+import { spacing } from '../../theme';
+import { NextPageFooter, useScrollContentStyle } from '../ui';
 import { QueryView } from './QueryView';
 
 /** About one screen of rows. FlatList's default of 10 delays the first frame. */
 const INITIAL_ROW_COUNT = 5;
 
-interface QueryListProps<Item> extends Pick<FlatListProps<Item>, 'contentContainerStyle' | 'testID'> {
+interface QueryListProps<Item> extends Pick<FlatListProps<Item>, 'testID'> {
   query: ListQueryState<Item>;
   /** Completes "We couldn’t load …", such as "jobs" or "your feed". */
   contentName: string;
@@ -36,13 +36,12 @@ export function QueryList<Item>({
   header,
   scrollResetKey,
   renderItem,
-  contentContainerStyle,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const refreshControl = useRefreshControl(query.refetch);
   const { nextPage } = query;
-  const contentStyle = [styles.content, contentContainerStyle];
+  const contentStyle = [useScrollContentStyle(), styles.content];
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -96,6 +95,6 @@ export function QueryList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { ...scrollContentStyle, paddingTop: spacing.xs },
+  content: { paddingTop: spacing.xs },
   skeleton: { flex: 1, overflow: 'hidden' },
 });

@@ -5,7 +5,7 @@ import { hasQueryFailed, type QueryState } from '../../hooks/queryState';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isNotFoundError } from '../../services/api/apiError';
 import { spacing } from '../../theme';
-import { ContentScrollView, ErrorState } from '../ui';
+import { ContentScrollView, ErrorState, FontScaleLimit } from '../ui';
 import { QueryNotice } from './QueryNotice';
 
 interface QueryViewProps<Data> {
@@ -49,12 +49,14 @@ export function QueryView<Data>({
   return (
     <>
       {hasNotice && (
-        <QueryNotice
-          query={query}
-          contentName={contentName}
-          offlineMessage={offlineMessage}
-          style={styles.notice}
-        />
+        <FontScaleLimit>
+          <QueryNotice
+            query={query}
+            contentName={contentName}
+            offlineMessage={offlineMessage}
+            style={styles.notice}
+          />
+        </FontScaleLimit>
       )}
       {children(query.data)}
     </>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,22 +20,19 @@ interface BackHeaderProps {
 
 export function BackHeader({ title, variant = 'back', accessory, onBack }: BackHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <IconButton {...BACK_BUTTONS[variant]} onPress={() => onBack()} />
-      <View style={styles.title}>
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant="subheading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        )}
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <IconButton {...BACK_BUTTONS[variant]} onPress={() => onBack()} />
+        <View style={styles.title}>
+          {title !== undefined && (
+            <Text role="heading" variant="subheading" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {accessory}
       </View>
-      {accessory}
-    </View>
+    </FontScaleLimit>
   );
 }
 
@@ -45,5 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  title: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.md },
 });

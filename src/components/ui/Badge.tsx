@@ -9,18 +9,17 @@ export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  allowFontScaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, allowFontScaling, style }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="badge" color={foreground} allowFontScaling={allowFontScaling} style={styles.label}>
+      {icon && <Icon isInline name={icon} size={13} color={foreground} />}
+      <Text variant="badge" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

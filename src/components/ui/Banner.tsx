@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { radii, sizes, spacing, tones, type Tone } from '../../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -25,16 +26,17 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(message);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} color={foreground} />
+      {!isNarrow && <Icon name={icon} color={foreground} />}
       <Text
         role={tone === 'danger' ? 'alert' : 'status'}
         variant="caption"
         color={foreground}
-        style={styles.message}
+        style={[styles.message, isNarrow && styles.narrowMessage]}
       >
         {message}
       </Text>
@@ -48,12 +50,16 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { justifyContent: 'flex-end', maxWidth: '45%' },
+  // The action wraps when it would leave the message less than its flexBasis.
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.md },
+  narrowMessage: { flexBasis: '68%' },
+  action: { justifyContent: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 /** The bar behind the `actions` prop of Screen and BottomSheet. Children stack unless they are in a ButtonRow. */
 export function BottomActionBar({ children }: PropsWithChildren): ReactElement {
@@ -11,7 +12,7 @@ export function BottomActionBar({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.md) }]}>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

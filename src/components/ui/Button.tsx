@@ -50,7 +50,9 @@ export function Button({
       {...touchableProps}
     >
       {isSubmitting && <Spinner color={foreground} />}
-      {icon && !isSubmitting && <Icon name={icon} size={size === 'small' ? 18 : 20} color={foreground} />}
+      {icon && !isSubmitting && (
+        <Icon isInline name={icon} size={size === 'small' ? 18 : 20} color={foreground} />
+      )}
       <Text
         variant={size === 'small' ? 'bodyStrong' : 'cardTitle'}
         color={foreground}

@@ -41,11 +41,11 @@ export function Chip({
       {...touchableProps}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={15} color={foreground} />}
+        {icon && <Icon isInline name={icon} size={15} color={foreground} />}
         <Text variant="captionStrong" color={foreground} style={styles.label}>
           {label}
         </Text>
-        {accessory && <Icon name={ACCESSORY_ICONS[accessory]} size={15} color={foreground} />}
+        {accessory && <Icon isInline name={ACCESSORY_ICONS[accessory]} size={15} color={foreground} />}
       </View>
     </Touchable>
   );

@@ -4,9 +4,11 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { FontScaleLimit } from './FontScaleLimit';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ModalOverlay } from './ModalOverlay';
+import { OptionalArtwork } from './OptionalArtwork';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -48,35 +50,43 @@ export function ConfirmDialog({
 
   return (
     <ModalOverlay position="center" label={title} isVisible={isVisible} onClose={requestCancel}>
-      <ScrollView alwaysBounceVertical={false} style={styles.dialog} contentContainerStyle={styles.content}>
-        {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={48} />}
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-        {errorMessage !== undefined && <FieldError message={errorMessage} />}
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isSubmitting={isSubmitting}
-            onPress={() => onConfirm()}
-          />
-          <Button label={cancelLabel} variant="neutral" disabled={isSubmitting} onPress={requestCancel} />
-        </View>
-      </ScrollView>
+      <View style={styles.dialog}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {icon && (
+            <OptionalArtwork>
+              <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={48} />
+            </OptionalArtwork>
+          )}
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
+        <FontScaleLimit>
+          <View style={styles.actions}>
+            {errorMessage !== undefined && <FieldError message={errorMessage} />}
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isSubmitting={isSubmitting}
+              onPress={() => onConfirm()}
+            />
+            <Button label={cancelLabel} variant="neutral" disabled={isSubmitting} onPress={requestCancel} />
+          </View>
+        </FontScaleLimit>
+      </View>
     </ModalOverlay>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dialog: {
-    flexGrow: 0,
+    overflow: 'hidden',
     maxHeight: '85%',
     marginHorizontal: spacing.xxl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xxl },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.xxl, paddingBottom: 0 },
+  actions: { gap: spacing.sm, padding: spacing.xxl, paddingTop: spacing.xl },
 }));

@@ -12,6 +12,8 @@ interface CoverArtProps {
   imageUrl?: string | null;
   /** Replaces the gradient that `itemId` selects. */
   gradient?: GradientName;
+  /** The height along the top edge that topic art leaves free for badges. */
+  topInset?: number;
   /** Must give the cover a size, through `height`, `aspectRatio` or `flex`. */
   style: StyleProp<ViewStyle>;
 }
@@ -22,6 +24,7 @@ export function CoverArt({
   topicIds,
   imageUrl,
   gradient,
+  topInset,
   style,
   children,
 }: PropsWithChildren<CoverArtProps>): ReactElement {
@@ -29,7 +32,11 @@ export function CoverArt({
 
   return (
     <View style={[styles.cover, { backgroundColor: gradients[design.gradient][0] }, style]}>
-      <RemoteImage url={imageUrl} style={StyleSheet.absoluteFill} fallback={<TopicArt design={design} />} />
+      <RemoteImage
+        url={imageUrl}
+        style={StyleSheet.absoluteFill}
+        fallback={<TopicArt design={design} topInset={topInset} />}
+      />
       {children}
     </View>
   );

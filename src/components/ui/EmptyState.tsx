@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Button, type Action } from './Button';
 import { Illustration, type IllustrationProps } from './Illustration';
+import { OptionalArtwork } from './OptionalArtwork';
 import { Text } from './Text';
 
 interface EmptyStateProps extends IllustrationProps {
@@ -21,7 +22,9 @@ export function EmptyState({
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
   return (
     <View style={styles.container}>
-      <Illustration {...illustrationProps} />
+      <OptionalArtwork>
+        <Illustration {...illustrationProps} />
+      </OptionalArtwork>
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}

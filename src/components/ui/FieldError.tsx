@@ -10,7 +10,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle" size={16} color="danger" />
+      <Icon isInline name="alert-circle" size={16} color="danger" />
       <Text role="alert" variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -19,6 +19,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: spacing.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
-import { scrollContentStyle, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { useScrollContentStyle } from './Screen';
 
 // Leaves room for the field's error message.
 const DEFAULT_BOTTOM_OFFSET = 64;
@@ -12,17 +13,19 @@ export function FormScrollView({
   contentContainerStyle,
   ...scrollViewProps
 }: KeyboardAwareScrollViewProps): ReactElement {
+  const scrollContentStyle = useScrollContentStyle();
+
   return (
     <KeyboardAwareScrollView
       bottomOffset={bottomOffset}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[scrollContentStyle, styles.content, contentContainerStyle]}
       {...scrollViewProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...scrollContentStyle, gap: spacing.xl },
+  content: { gap: spacing.xl },
 });

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme';
+import { fontFamilies, radii, sizes, spacing, typography } from '../../theme';
+import { useFontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -25,13 +26,14 @@ export function Input({
 }: InputProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const fontScaleLimit = useFontScaleLimit();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View style={[styles.container, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
       {icon && <Icon name={icon} color="textSecondary" style={styles.icon} />}
       <TextInput
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={fontScaleLimit}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         style={[

@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Text } from './Text';
+
+// The title shares one line with the accessory on the smallest phone.
+const MAX_TITLE_FONT_SCALE = 1.1;
 
 interface LargeTitleHeaderProps {
   title: string;
@@ -19,27 +23,24 @@ export function LargeTitleHeader({
   children,
 }: LargeTitleHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          {overline !== undefined && (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {overline}
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            {overline !== undefined && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {overline}
+              </Text>
+            )}
+            <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+              {title}
             </Text>
-          )}
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          </View>
+          {accessory}
         </View>
-        {accessory}
+        {children}
       </View>
-      {children}
-    </View>
+    </FontScaleLimit>
   );
 }
 

@@ -3,6 +3,8 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { MAX_FONT_SCALE } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface ModalOverlayProps {
   /** The accessible name. */
@@ -43,7 +45,8 @@ export function ModalOverlay({
             style={StyleSheet.absoluteFill}
             onPress={() => onClose()}
           />
-          {children}
+          {/* A sheet opened from a fixed area does not inherit that area's limit. */}
+          <FontScaleLimit maximum={MAX_FONT_SCALE}>{children}</FontScaleLimit>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

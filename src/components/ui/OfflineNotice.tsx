@@ -18,7 +18,7 @@ export function OfflineNotice({
 
   return (
     <View style={[styles.notice, style]}>
-      <Icon name="cloud-offline-outline" size={16} color="warning" />
+      <Icon isInline name="cloud-offline-outline" size={16} color="warning" />
       <Text role="status" variant="badge" color="warning" style={styles.message}>
         {message}
       </Text>

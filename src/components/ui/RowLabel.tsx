@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, type Tone } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { type Tone } from '../../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -20,12 +21,11 @@ export function RowLabel({
   tone,
   accessory,
 }: RowLabelProps & { accessory?: ReactNode }): ReactElement {
-  // Enlarged text needs the width that the icon and the accessory would take.
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <>
-      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
+      {icon && !isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
           {label}
@@ -35,9 +35,9 @@ export function RowLabel({
             {description}
           </Text>
         )}
-        {hasLargeText && accessory}
+        {isNarrow && accessory}
       </View>
-      {!hasLargeText && accessory && <View>{accessory}</View>}
+      {!isNarrow && accessory && <View>{accessory}</View>}
     </>
   );
 }

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
   },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },

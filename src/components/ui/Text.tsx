@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import {
-  COMPACT_MAX_FONT_SCALE,
-  MAX_FONT_SCALE,
-  typography,
-  type ColorName,
-  type TextVariant,
-} from '../../theme';
+import { MAX_FONT_SCALES, typography, type ColorName, type TextVariant } from '../../theme';
+import { useFontScaleLimit } from './FontScaleLimit';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,10 +18,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const fontScaleLimit = useFontScaleLimit();
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, MAX_FONT_SCALES[variant] ?? fontScaleLimit)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

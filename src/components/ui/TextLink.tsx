@@ -35,7 +35,9 @@ export function TextLink({
       {...touchableProps}
     >
       {isSubmitting && <Spinner color={foreground} />}
-      {icon && !isSubmitting && <Icon name={icon} size={size === 'small' ? 16 : 18} color={foreground} />}
+      {icon && !isSubmitting && (
+        <Icon isInline name={icon} size={size === 'small' ? 16 : 18} color={foreground} />
+      )}
       <Text
         variant={size === 'small' ? 'captionStrong' : 'bodyStrong'}
         color={foreground}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { dismissToast, getToastAction } from '../../services/toast';
 import { radii, sizes, spacing } from '../../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
@@ -27,27 +28,29 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.container, { bottom }]}>
-      <Animated.View
-        key={currentToast.id}
-        entering={FadeInDown.duration(180)}
-        role="status"
-        style={styles.toast}
-      >
-        <Text color="inverseText" style={styles.message}>
-          {resolveValue(currentToast.message, currentToast)}
-        </Text>
-        {action && (
-          <TextLink
-            label={action.label}
-            color="inverseAccent"
-            style={styles.action}
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </Animated.View>
+      <FontScaleLimit>
+        <Animated.View
+          key={currentToast.id}
+          entering={FadeInDown.duration(180)}
+          role="status"
+          style={styles.toast}
+        >
+          <Text color="inverseText" style={styles.message}>
+            {resolveValue(currentToast.message, currentToast)}
+          </Text>
+          {action && (
+            <TextLink
+              label={action.label}
+              color="inverseAccent"
+              style={styles.action}
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </Animated.View>
+      </FontScaleLimit>
     </KeyboardStickyView>
   );
 }
@@ -61,6 +64,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
+    // The border separates the toast from a screen that is dark in both colour schemes.
+    borderWidth: 1,
+    borderColor: colors.onMediaTint,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.raised,
   },

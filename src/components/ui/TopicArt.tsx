@@ -8,18 +8,25 @@ import { GradientBackdrop } from './GradientBackdrop';
 
 const FOCUS_Y = 0.54;
 const WIDE_ASPECT_RATIO = 1.3;
+const MIN_TILE_SIZE = 20;
+
+interface TopicArtProps {
+  design: CoverDesign;
+  topInset?: number;
+}
 
 /** Fills its parent with `design`, scaled to the measured size. */
-export function TopicArt({ design }: { design: CoverDesign }): ReactElement {
+export function TopicArt({ design, topInset = 0 }: TopicArtProps): ReactElement {
   const { colors } = useTheme();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const { gradient, icons, rotationDegrees, highlightOffset, translucentOffset } = design;
 
   const isWide = width >= height * WIDE_ASPECT_RATIO;
   const focusX = isWide ? design.focusX : 0.5;
-  const tileSize = Math.min(height * 0.46, width * (isWide ? 0.3 : 0.38), 128);
+  const artHeight = height - topInset;
+  const tileSize = Math.min(artHeight * 0.46, width * (isWide ? 0.3 : 0.38), 128);
   const centerX = width * focusX;
-  const centerY = height * FOCUS_Y;
+  const centerY = topInset + artHeight * FOCUS_Y;
 
   return (
     <View
@@ -28,8 +35,12 @@ export function TopicArt({ design }: { design: CoverDesign }): ReactElement {
       style={StyleSheet.absoluteFill}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
     >
-      <GradientBackdrop gradient={gradient} focusX={focusX} focusY={FOCUS_Y} />
-      {tileSize > 0 && (
+      <GradientBackdrop
+        gradient={gradient}
+        focusX={focusX}
+        focusY={height > 0 ? centerY / height : FOCUS_Y}
+      />
+      {tileSize >= MIN_TILE_SIZE && (
         <>
           <ArtTile
             icon={icons[2]}

@@ -44,7 +44,7 @@ const LAYOUTS: CoverLayout[] = [
     translucentOffset: { x: 0.9, y: 0.3 },
   },
   {
-    focusX: 0.54,
+    focusX: 0.62,
     rotationDegrees: 11,
     highlightOffset: { x: -0.6, y: 0.38 },
     translucentOffset: { x: 0.9, y: -0.32 },

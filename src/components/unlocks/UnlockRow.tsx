@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Unlock } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/dateFormatting';
-import { Badge, BadgeRow, Card, CompanyLogo, Icon, Text, Touchable } from '../ui';
+import { Badge, BadgeRow, Card, CompanyLogo, Icon, OptionalArtwork, Text, Touchable } from '../ui';
 
 interface UnlockRowProps {
   unlock: Unlock;
@@ -23,7 +23,9 @@ export const UnlockRow = memo(function UnlockRow({ unlock, isNew }: UnlockRowPro
       onPress={() => navigation.navigate('CompanyJobs', { companyId, companyName })}
     >
       <Card style={styles.card}>
-        <CompanyLogo name={companyName} logoUrl={companyLogoUrl} />
+        <OptionalArtwork>
+          <CompanyLogo name={companyName} logoUrl={companyLogoUrl} />
+        </OptionalArtwork>
         <View style={styles.text}>
           <Text variant="cardTitle" numberOfLines={3}>
             {companyName}

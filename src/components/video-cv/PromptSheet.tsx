@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { MAX_RECORDING_SEC } from '../../hooks/useVideoRecorder';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { type PromptMode, promptModeChanged, scriptChanged } from '../../store/video-cv/promptsSlice';
@@ -8,6 +9,8 @@ import { spacing } from '../../theme';
 import { formatPlaybackTime, formatSeconds } from '../../utils/timeFormatting';
 import { DEFAULT_PROMPTS, estimateSpeakingTimeSec } from '../../utils/videoPrompts';
 import { Badge, BottomSheet, Button, IconTile, type Segment, SegmentedControl, Text, TextField } from '../ui';
+
+const START_TIME_WIDTH = 48;
 
 const SEGMENTS: Segment<PromptMode>[] = [
   { value: 'prompts', label: 'Prompts' },
@@ -24,6 +27,7 @@ interface PromptSheetProps {
 export function PromptSheet({ isVisible, onClose }: PromptSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const mode = useAppSelector((state) => state.videoPrompts.mode);
+  const fontScale = useFontScale();
 
   return (
     <BottomSheet
@@ -42,7 +46,11 @@ export function PromptSheet({ isVisible, onClose }: PromptSheetProps): ReactElem
         {mode === 'prompts' &&
           DEFAULT_PROMPTS.map(({ startSec, text }) => (
             <View key={startSec} style={styles.prompt}>
-              <Badge label={formatPlaybackTime(startSec)} tone="video" style={styles.startTime} />
+              <Badge
+                label={formatPlaybackTime(startSec)}
+                tone="video"
+                style={[styles.startTime, { minWidth: START_TIME_WIDTH * fontScale }]}
+              />
               <Text style={styles.promptText}>{text}</Text>
             </View>
           ))}
@@ -83,7 +91,7 @@ const styles = StyleSheet.create({
   // The minimum height keeps the segments in place when the mode changes.
   panel: { justifyContent: 'center', gap: spacing.xl, minHeight: 176 },
   prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  startTime: { alignSelf: 'center', justifyContent: 'center', minWidth: 48 },
+  startTime: { alignSelf: 'center', justifyContent: 'center' },
   promptText: { flex: 1 },
   offMessage: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
 });

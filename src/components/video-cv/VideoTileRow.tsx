@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import { Badge, type BadgeProps, Text } from '../ui';
 
@@ -21,10 +22,11 @@ export function VideoTileRow({
   children,
 }: PropsWithChildren<VideoTileRowProps>): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
+      <View style={[styles.row, isNarrow && styles.column]}>
         {thumbnail}
         <View style={styles.details}>
           <View style={styles.header}>
@@ -47,7 +49,8 @@ export function VideoTileRow({
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  details: { flex: 1, alignSelf: 'stretch', gap: spacing.sm },
+  column: { flexDirection: 'column' },
+  details: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', gap: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

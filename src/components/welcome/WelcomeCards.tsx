@@ -7,7 +7,7 @@ import { Badge, CompanyLogo, CONTENT_TYPES, GradientBackdrop, Icon, Text } from 
 
 export const WELCOME_CARDS_SIZE = { width: 372, height: 300 };
 
-/** A fixed-size illustration of two deck cards. Its text is part of the picture, so it does not scale. */
+/** A fixed-size illustration of two deck cards. */
 export function WelcomeCards(): ReactElement {
   const styles = useStyles();
 
@@ -23,23 +23,19 @@ export function WelcomeCards(): ReactElement {
           />
         </View>
         <View style={styles.interviewText}>
-          <Badge {...CONTENT_TYPES.interview} allowFontScaling={false} />
-          <Text variant="captionStrong" allowFontScaling={false}>
-            {'What I look for\nin a first hire'}
-          </Text>
+          <Badge {...CONTENT_TYPES.interview} />
+          <Text variant="captionStrong">{'What I look for\nin a first hire'}</Text>
         </View>
       </View>
       <View style={[styles.card, styles.jobCard]}>
         <CompanyLogo name="Halden Capital" size={44} />
         <View>
-          <Text variant="cardTitle" allowFontScaling={false}>
-            Graduate Data Analyst
-          </Text>
-          <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+          <Text variant="cardTitle">Graduate Data Analyst</Text>
+          <Text variant="caption" color="textSecondary">
             Halden Capital
           </Text>
         </View>
-        <Badge label="£38–42k a year" tone="success" allowFontScaling={false} />
+        <Badge label="£38–42k a year" tone="success" />
       </View>
       <View style={[styles.card, styles.heart]}>
         <Icon name="heart" size={26} color="danger" />

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
-import { GradientBackdrop, Icon, Text } from '../ui';
+import { FontScaleLimit, GradientBackdrop, Icon, Text } from '../ui';
 import { WELCOME_CARDS_SIZE, WelcomeCards } from './WelcomeCards';
 
 const CORNER_RADIUS = 32;
@@ -30,7 +30,9 @@ export function WelcomeHero(): ReactElement {
         {scale !== undefined && (
           <View style={[styles.cards, { transform: [{ scale }] }]}>
             <ThemeScope colorScheme="light">
-              <WelcomeCards />
+              <FontScaleLimit maximum={1}>
+                <WelcomeCards />
+              </FontScaleLimit>
             </ThemeScope>
           </View>
         )}
