@@ -9,6 +9,7 @@ import type {
   JobSummary,
   NewsArticle,
 } from '../services/api/types';
+import type { GradientName } from '../theme';
 
 export type TabParamList = {
   Deck: { segment?: 'deck' | 'feed' } | undefined;
@@ -18,19 +19,22 @@ export type TabParamList = {
   Profile: undefined;
 };
 
-/** `summary` is the list's data, which a detail screen shows while it loads. A deep link has none. */
+/**
+ * `summary` is the list's data, which a detail screen shows while it loads, and `gradient` is the one that the
+ * list gave the item's cover. A deep link has neither.
+ */
 export type RootParamList = {
   Welcome: undefined;
   ProfileLoading: undefined;
   Onboarding: undefined;
   NotificationPrompt: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  JobDetail: { jobId: string; summary?: JobSummary };
+  JobDetail: { jobId: string; summary?: JobSummary; gradient?: GradientName };
   CompanyJobs: { companyId: string; companyName?: string };
   Apply: { job: JobSummary };
   Interview: { interviewId: string; summary?: InterviewSummary; shouldAutoplay?: boolean };
-  BlogPost: { blogPostId: string; summary?: BlogPostSummary };
-  NewsArticle: { newsArticleId: string; summary?: NewsArticle };
+  BlogPost: { blogPostId: string; summary?: BlogPostSummary; gradient?: GradientName };
+  NewsArticle: { newsArticleId: string; summary?: NewsArticle; gradient?: GradientName };
   NewsSwipe: { q?: string } | undefined;
   CvTips: undefined;
   EditProfile: undefined;

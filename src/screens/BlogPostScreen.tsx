@@ -12,7 +12,7 @@ import { formatCalendarDate } from '../utils/dateFormatting';
 import { formatBlogCategory, formatInsightDuration } from '../utils/insightFormatting';
 
 export function BlogPostScreen({ route }: RootScreenProps<'BlogPost'>): ReactElement {
-  const { blogPostId, summary } = route.params;
+  const { blogPostId, summary, gradient } = route.params;
   const postQuery = useGetBlogPostQuery(blogPostId);
   const insightKey = { itemType: 'blog', itemId: blogPostId } as const;
   const item = postQuery.currentData ?? summary;
@@ -25,6 +25,7 @@ export function BlogPostScreen({ route }: RootScreenProps<'BlogPost'>): ReactEle
       {(insight) => (
         <Reader
           insight={insight}
+          gradient={gradient}
           overline={formatBlogCategory(insight.item.category)}
           notice={
             insight.item.body !== undefined && <QueryNotice query={postQuery} contentName="this post" />

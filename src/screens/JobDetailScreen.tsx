@@ -9,12 +9,12 @@ import type { RootScreenProps } from '../navigation/types';
 import { isNotFoundError } from '../services/api/apiError';
 
 export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>): ReactElement {
-  const { jobId, summary } = route.params;
+  const { jobId, summary, gradient } = route.params;
   const jobQuery = useJobDetail(jobId, summary);
 
   if (jobQuery.data && !isNotFoundError(jobQuery.error)) {
     // A deep link can replace the job on this screen; the key resets the sheets and the scroll position.
-    return <JobPage key={jobId} job={jobQuery.data} query={jobQuery} />;
+    return <JobPage key={jobId} job={jobQuery.data} gradient={gradient} query={jobQuery} />;
   }
 
   return (

@@ -12,7 +12,7 @@ import { formatCalendarDate } from '../utils/dateFormatting';
 import { isWebUrl } from '../utils/isWebUrl';
 
 export function NewsArticleScreen({ route }: RootScreenProps<'NewsArticle'>): ReactElement {
-  const { newsArticleId, summary } = route.params;
+  const { newsArticleId, summary, gradient } = route.params;
   const articleQuery = useGetNewsArticleQuery(newsArticleId);
   const insightKey = { itemType: 'news', itemId: newsArticleId } as const;
   const item = articleQuery.currentData ?? summary;
@@ -31,6 +31,7 @@ export function NewsArticleScreen({ route }: RootScreenProps<'NewsArticle'>): Re
       {(insight) => (
         <Reader
           insight={insight}
+          gradient={gradient}
           overline="News"
           notice={<QueryNotice query={articleQuery} contentName="this article" />}
           byline={

@@ -44,7 +44,9 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
                   onClose={navigation.goBack}
                 />
               }
-              onOpen={openContentItem}
+              onOpen={(article) =>
+                openContentItem(article, { gradient: gradientsByItemId.get(article.itemId) })
+              }
             />
           )}
         </QueryView>

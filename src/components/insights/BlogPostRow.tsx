@@ -3,18 +3,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { BlogItem } from '../../services/api/types';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, type GradientName } from '../../theme';
 import { formatBlogCategory, formatInsightDuration } from '../../utils/insightFormatting';
 import { Card, OptionalArtwork, Text, Touchable } from '../ui';
 import { InsightCover } from './InsightCover';
 
-export const BlogPostRow = memo(function BlogPostRow({ insight }: { insight: BlogItem }): ReactElement {
+interface BlogPostRowProps {
+  insight: BlogItem;
+  gradient?: GradientName;
+}
+
+export const BlogPostRow = memo(function BlogPostRow({ insight, gradient }: BlogPostRowProps): ReactElement {
   const openContentItem = useOpenContentItem();
   const { item: post } = insight;
 
   return (
     <Card hasPadding={false}>
-      <Touchable style={styles.row} onPress={() => openContentItem(insight)}>
+      <Touchable style={styles.row} onPress={() => openContentItem(insight, { gradient })}>
         <View style={styles.text}>
           <Text variant="badge" color="success" numberOfLines={2}>
             {formatBlogCategory(post.category)}
@@ -28,7 +33,7 @@ export const BlogPostRow = memo(function BlogPostRow({ insight }: { insight: Blo
           </Text>
         </View>
         <OptionalArtwork>
-          <InsightCover insight={insight} style={styles.cover} />
+          <InsightCover insight={insight} gradient={gradient} style={styles.cover} />
         </OptionalArtwork>
       </Touchable>
     </Card>

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { ListQueryState } from '../../hooks/queryState';
 import type { InsightItem } from '../../services/api/types';
 import { getInsightKey } from '../../store/sync/applyChange';
+import type { GradientName } from '../../theme';
 import { QueryList } from '../query';
-import { EmptyState, type IconName } from '../ui';
+import { EmptyState, getAlternatingGradients, type IconName } from '../ui';
 import { BlogPostRow } from './BlogPostRow';
 import { InterviewRow } from './InterviewRow';
 import { NewsRow } from './NewsRow';
@@ -20,24 +21,21 @@ interface InsightListProps {
   renderItem?: (insight: InsightItem, index: number) => ReactElement;
 }
 
-export function renderRowByType(insight: InsightItem): ReactElement {
+export function renderRowByType(insight: InsightItem, gradient?: GradientName): ReactElement {
   switch (insight.itemType) {
     case 'interview':
       return <InterviewRow insight={insight} />;
     case 'blog':
-      return <BlogPostRow insight={insight} />;
+      return <BlogPostRow insight={insight} gradient={gradient} />;
     case 'news':
       return <NewsRow insight={insight} />;
   }
 }
 
 /** A paginated list of one type of insight, in that type's row design. */
-export function InsightList({
-  emptyIcon,
-  renderItem = renderRowByType,
-  ...listProps
-}: InsightListProps): ReactElement {
+export function InsightList({ emptyIcon, renderItem, ...listProps }: InsightListProps): ReactElement {
   const { query, contentName } = listProps;
+  const gradientsByItemId = getAlternatingGradients(query.data ?? []);
 
   return (
     <QueryList
@@ -53,7 +51,9 @@ export function InsightList({
         />
       }
       keyExtractor={getInsightKey}
-      renderItem={renderItem}
+      renderItem={
+        renderItem ?? ((insight) => renderRowByType(insight, gradientsByItemId.get(insight.itemId)))
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { InsightItem } from '../../services/api/types';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, type GradientName } from '../../theme';
 import { formatInsightDuration, getInsightSource, getInsightTitle } from '../../utils/insightFormatting';
 import { MatchReason } from '../jobs/MatchReason';
 import { Badge, Card, ContentTypeBadge, OptionalArtwork, Text, Touchable } from '../ui';
@@ -14,6 +14,7 @@ interface InsightRowProps {
   insight: InsightItem;
   /** Why the item is suggested. */
   reason?: string | null;
+  gradient?: GradientName;
   isWithdrawn?: boolean;
 }
 
@@ -21,6 +22,7 @@ interface InsightRowProps {
 export const InsightRow = memo(function InsightRow({
   insight,
   reason,
+  gradient,
   isWithdrawn = false,
 }: InsightRowProps): ReactElement {
   const openContentItem = useOpenContentItem();
@@ -28,10 +30,14 @@ export const InsightRow = memo(function InsightRow({
 
   return (
     <Card testID={`insight-row-${insight.itemType}`} hasPadding={false} isMuted={isWithdrawn}>
-      <Touchable style={styles.content} onPress={() => openContentItem(insight)}>
+      <Touchable style={styles.content} onPress={() => openContentItem(insight, { gradient })}>
         <View style={styles.row}>
           <OptionalArtwork>
-            <InsightCover insight={insight} style={[styles.cover, isWithdrawn && styles.withdrawnCover]} />
+            <InsightCover
+              insight={insight}
+              gradient={gradient}
+              style={[styles.cover, isWithdrawn && styles.withdrawnCover]}
+            />
           </OptionalArtwork>
           <View style={styles.text}>
             <View style={styles.labels}>

@@ -4,6 +4,7 @@ import { useInsightList } from '../../hooks/useInsightList';
 import type { SearchSegment } from '../../hooks/useInsightSearch';
 import { getInsightKey } from '../../store/sync/applyChange';
 import { QueryList } from '../query';
+import { getAlternatingGradients } from '../ui';
 import { InsightRow } from './InsightRow';
 import { InsightRowSkeleton } from './InsightRowSkeleton';
 import { NewsSwipeButton } from './NewsSwipeButton';
@@ -22,6 +23,7 @@ export function InsightSearchResults({
   ...emptyStateActions
 }: InsightSearchResultsProps): ReactElement {
   const resultsQuery = useInsightList({ q, segment: segment === 'all' ? undefined : segment });
+  const gradientsByItemId = getAlternatingGradients(resultsQuery.data ?? []);
 
   return (
     <QueryList
@@ -34,7 +36,9 @@ export function InsightSearchResults({
       emptyState={<NoInsightMatchesState isNarrowed={segment !== 'all'} {...emptyStateActions} />}
       scrollResetKey={`${segment}:${q}`}
       keyExtractor={getInsightKey}
-      renderItem={(insight) => <InsightRow insight={insight} />}
+      renderItem={(insight) => (
+        <InsightRow insight={insight} gradient={gradientsByItemId.get(insight.itemId)} />
+      )}
     />
   );
 }

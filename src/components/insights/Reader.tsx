@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { BlogItem, NewsItem } from '../../services/api/types';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, type GradientName } from '../../theme';
 import { getInsightTitle } from '../../utils/insightFormatting';
 import { isLongTitle } from '../../utils/isLongTitle';
 import { CONTENT_TYPES, Divider, Text } from '../ui';
@@ -14,6 +14,7 @@ import { TopicBadges } from './TopicBadges';
 
 interface ReaderProps {
   insight: BlogItem | NewsItem;
+  gradient?: GradientName;
   /** The line above the title. */
   overline: string;
   byline: ReactNode;
@@ -24,6 +25,7 @@ interface ReaderProps {
 /** The page of a blog post or news article. `children` is its text. */
 export function Reader({
   insight,
+  gradient,
   overline,
   byline,
   notice,
@@ -35,7 +37,11 @@ export function Reader({
   return (
     <ReaderScrollView>
       {notice}
-      <InsightCover insight={insight} style={[styles.cover, isCompact && styles.compactCover]} />
+      <InsightCover
+        insight={insight}
+        gradient={gradient}
+        style={[styles.cover, isCompact && styles.compactCover]}
+      />
       <View style={styles.titles}>
         <Text variant="captionStrong" color={CONTENT_TYPES[insight.itemType].tone}>
           {overline}

@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { JobSummary } from '../../services/api/types';
-import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing, type GradientName } from '../../theme';
 import { ContentScrollView, CoverArt, IconButton, Text } from '../ui';
 
 const COVER_HEIGHT = 152;
@@ -17,8 +17,17 @@ const COMPACT_COVER_HEIGHT = 112;
 const BAR_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
 const BAR_FADE_DISTANCE = 32;
 
+interface CoverScrollViewProps {
+  job: JobSummary;
+  gradient?: GradientName;
+}
+
 /** Scrolls the job's cover and `children` under a title bar, which fades in as the cover leaves. */
-export function CoverScrollView({ job, children }: PropsWithChildren<{ job: JobSummary }>): ReactElement {
+export function CoverScrollView({
+  job,
+  gradient,
+  children,
+}: PropsWithChildren<CoverScrollViewProps>): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
@@ -71,6 +80,7 @@ export function CoverScrollView({ job, children }: PropsWithChildren<{ job: JobS
           itemId={job.id}
           topicIds={job.topics}
           imageUrl={job.companyCoverImageUrl}
+          gradient={gradient}
           style={[styles.cover, { height: insets.top + coverHeight }]}
         />
         {children}

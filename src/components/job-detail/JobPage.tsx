@@ -6,7 +6,7 @@ import { useApplication } from '../../hooks/useApplications';
 import { useNow } from '../../hooks/useNow';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { JobSummary } from '../../services/api/types';
-import { spacing } from '../../theme';
+import { spacing, type GradientName } from '../../theme';
 import { isJobClosed } from '../../utils/jobDeadline';
 import { ApplicationProgress } from '../applications/ApplicationProgress';
 import { HiddenCompanyBanner } from '../hidden-companies/HiddenCompanyBanner';
@@ -22,11 +22,12 @@ import { SimilarJobs } from './SimilarJobs';
 
 interface JobPageProps {
   job: JobSummary;
+  gradient?: GradientName;
   /** The request that completes or refreshes `job`. */
   query: QueryState<unknown>;
 }
 
-export function JobPage({ job, query }: JobPageProps): ReactElement {
+export function JobPage({ job, gradient, query }: JobPageProps): ReactElement {
   const navigation = useRootNavigation();
   const application = useApplication(job.id);
   const isClosed = isJobClosed(job, useNow(job.closesAt));
@@ -37,7 +38,7 @@ export function JobPage({ job, query }: JobPageProps): ReactElement {
 
   return (
     <Screen hasTopInset={false} actions={<JobActions job={job} isClosed={isClosed} />}>
-      <CoverScrollView job={job}>
+      <CoverScrollView job={job} gradient={gradient}>
         <JobHeader job={job} onOpenCompany={openCompany} />
         <QueryNotice query={query} contentName="this job" />
         {isClosed && <Banner tone="warning" message="This job is no longer taking applications." />}
