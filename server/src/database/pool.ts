@@ -10,6 +10,9 @@ const STATEMENT_TIMEOUT_MS = 30_000;
 /** Client-side, for a server that stops answering and so cannot apply STATEMENT_TIMEOUT_MS. */
 const QUERY_TIMEOUT_MS = 35_000;
 
+// By default, pg sends a Date in the process's time zone and drops the seconds of a historical offset.
+pg.defaults.parseInputDatesAsUTC = true;
+
 /** Rows carry dates and timestamps as the ISO 8601 strings that the API returns. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, TIMESTAMPTZ } = pg.types.builtins;
