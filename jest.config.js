@@ -1,5 +1,9 @@
 const defaultPreset = require('jest-expo/jest-preset');
 
+// Every test starts at this time and in this time zone, whatever the machine's are. Workers inherit TZ.
+const START_TIME = Date.parse('2027-02-10T12:15:00Z');
+process.env.TZ = 'Europe/London';
+
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 // Only the default preset configures Babel; the platform presets expect a babel.config.js.
 const [transformer, babelOptions] = defaultPreset.transform[SOURCE_PATTERN];
@@ -35,11 +39,15 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/support/nativeModuleMocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     clearMocks: true,
+    // setup.ts installs these timers. Microtasks stay real, because gestures call back through them.
+    fakeTimers: { now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] },
   };
 }
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves a core idle, and so runs one file at a time on two cores.
+  maxWorkers: '100%',
   // With a cold cache, a file's first test also transforms the screens that it opens.
   testTimeout: 120_000,
 };

@@ -1,17 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { Text } from '../../src/components/ui';
 import { useDeck } from '../../src/hooks/useDeck';
 import { DeckScreen } from '../../src/screens/DeckScreen';
 import {
+  advanceTime,
   buildDeck,
   buildDeckCard,
   buildJobItem,
   buildProfile,
   device,
   flushUpdates,
+  pressButton,
   readStoredEntries,
   renderApp,
   USER_ID,
@@ -89,11 +91,10 @@ describe('a relaunch', () => {
 });
 
 it('sends no request while idle', async () => {
-  jest.useFakeTimers();
   const { api } = await renderApp({ data: { deck } });
   api.requests.length = 0;
 
-  await jest.advanceTimersByTimeAsync(10 * 60_000);
+  await advanceTime(10 * 60_000);
 
   expect(api.requests).toEqual([]);
 });
@@ -142,7 +143,7 @@ describe('the error boundary', () => {
     await writeStoredSlice('deck', { data: { ...deck, cards: [{ ...deck.cards[0], reason: null }] } });
     await renderApp({ data: { deck } });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Restart GradDeck' }));
+    await pressButton('Restart GradDeck');
 
     expect(await screen.findByText('Matches Law')).toBeOnTheScreen();
   });
@@ -150,9 +151,7 @@ describe('the error boundary', () => {
   it('does not reopen the deep link whose screen failed', async () => {
     await renderApp({ data: { deck }, path: 'unlocks' });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Restart GradDeck' }));
-    await flushUpdates();
-    await flushUpdates();
+    await pressButton('Restart GradDeck');
 
     expect(screen.getByText('Matches Law')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { QueryList, QueryView } from '../../src/components/query';
@@ -10,7 +10,7 @@ import {
   buildJobSummary,
   buildProblem,
   device,
-  flushUpdates,
+  pressText,
   pullToRefresh,
   renderApp,
   scrollToEnd,
@@ -21,14 +21,14 @@ jest.mock('../../src/screens/DeckScreen', () => ({ DeckScreen: jest.fn() }));
 const jobs = Array.from({ length: 45 }, (_, index) => buildJobSummary({ title: `Job ${index}` }));
 
 function JobList() {
-  const [q, setQ] = useState('');
+  const [searchText, setSearchText] = useState('');
 
   return (
     <>
-      <Button label="Search" onPress={() => setQ('Job 44')} />
+      <Button label="Search" onPress={() => setSearchText('Job 44')} />
       <QueryList
         testID="list"
-        query={usePagedList(useListJobsInfiniteQuery({ q }))}
+        query={usePagedList(useListJobsInfiniteQuery({ q: searchText }))}
         contentName="jobs"
         skeleton={<Text>Skeleton</Text>}
         emptyState={<Text>Empty</Text>}
@@ -54,11 +54,6 @@ function JobTitle() {
 
 function getItemCount() {
   return screen.getByTestId('list').props.data.length;
-}
-
-async function pressText(text: string) {
-  fireEvent.press(screen.getByText(text));
-  await flushUpdates();
 }
 
 beforeEach(() => {

@@ -5,8 +5,6 @@ import { renderJobDetail } from '../support/jobDetail';
 
 const PROMPT_DELAY_MS = 500;
 
-beforeEach(() => jest.useFakeTimers());
-
 async function returnFromApply() {
   await pressButton('Apply');
   await pressButton('Close');

@@ -8,7 +8,9 @@ import {
   flushUpdates,
   openTab,
   pressButton,
+  pressElement,
   renderApp,
+  selectOption,
 } from '../support';
 
 const OFFER: Partial<Application> = {
@@ -22,7 +24,7 @@ const OFFER: Partial<Application> = {
 
 async function openApplications() {
   await openTab('Saved');
-  fireEvent.press(screen.getByRole('tab', { name: 'Applications' }));
+  await pressElement(screen.getByRole('tab', { name: 'Applications' }));
 }
 
 async function renderApplications(overridesList: Partial<Application>[]) {
@@ -40,13 +42,13 @@ function getListedJobIds() {
 
 async function changeStage(name: string) {
   await pressButton('Change stage');
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await flushUpdates();
+  await selectOption(name);
 }
 
 async function typeNote(text: string) {
   await pressButton(/^(Add|Edit) note$/);
   fireEvent.changeText(screen.getByLabelText('Private note'), text);
+  await flushUpdates();
 }
 
 async function removeApplication() {

@@ -17,7 +17,6 @@ const SETTLING_DURATION_MS = 3000;
 const HIDDEN_ELEMENTS = { includeHiddenElements: true };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(useReducedMotion).mockReturnValue(false);
 });
 

@@ -17,7 +17,6 @@ jest.mock('../../App', () => {
 });
 
 test('dragging a card re-renders nothing', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 2, 1, 12) });
   const { services } = await renderJobDeck(5);
   await advanceTime(1000);
   expect(mockRecordRender).toHaveBeenCalled();
@@ -42,8 +41,7 @@ test('a relaunch shows the cached deck before any response', async () => {
 });
 
 test('an idle deck sends no request', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 2, 1, 12) });
-  const { api } = await renderApp({ data: { deck: buildDeck([buildDeckCard()], { date: '2027-03-01' }) } });
+  const { api } = await renderJobDeck(1);
   const requestCount = api.requests.length;
 
   await advanceTime(3 * 60 * 60 * 1000);

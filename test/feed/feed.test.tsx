@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildBlogItem,
@@ -6,17 +6,16 @@ import {
   buildJobItem,
   buildProblem,
   device,
-  flushUpdates,
+  pressButton,
+  pressElement,
   pullToRefresh,
   renderApp,
   type RenderAppOptions,
   scrollToEnd,
 } from '../support';
 
-async function openFeed() {
-  fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
-  await flushUpdates();
-  await flushUpdates();
+function openFeed() {
+  return pressElement(screen.getByRole('tab', { name: 'Feed' }));
 }
 
 async function renderFeed(options?: RenderAppOptions) {
@@ -25,9 +24,8 @@ async function renderFeed(options?: RenderAppOptions) {
   return app;
 }
 
-async function toggleNearMe() {
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Near me' }));
-  await flushUpdates();
+function toggleNearMe() {
+  return pressElement(screen.getByRole('checkbox', { name: 'Near me' }));
 }
 
 test('the feed is not requested until it is opened', async () => {
@@ -67,7 +65,15 @@ test('pull-to-refresh shows new items', async () => {
   expect(await screen.findByText('New job')).toBeOnTheScreen();
 });
 
-test('"Near me" filters the request and is remembered after a relaunch', async () => {
+test('"Near me" filters the request', async () => {
+  const { api } = await renderFeed();
+
+  await toggleNearMe();
+
+  expect(api.getRequests('GET /feed').map(({ query }) => query.nearMe)).toEqual(['false', 'true']);
+});
+
+test('"Near me" is remembered after a relaunch', async () => {
   const { api, relaunchApp } = await renderFeed();
   await toggleNearMe();
 
@@ -82,7 +88,7 @@ test('an empty "Near me" feed offers every location', async () => {
   await renderFeed();
   await toggleNearMe();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show all locations' }));
+  await pressButton('Show all locations');
 
   expect(await screen.findByText('Nothing in your feed yet')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Near me' })).not.toBeChecked();

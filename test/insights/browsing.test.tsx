@@ -5,13 +5,14 @@ import {
   buildInterviewItem,
   buildNewsItem,
   buildProblem,
-  flushUpdates,
   openTab,
   pressButton,
+  pressText,
   renderApp,
   scrollToEnd,
+  selectOption,
 } from '../support';
-import { openSegment, pressText, renderInsightsTab } from './support';
+import { openSegment, renderInsightsTab } from './support';
 
 const insights = [
   buildInterviewItem({ title: 'Leading a team' }),
@@ -40,8 +41,7 @@ test('a category chip narrows the blog', async () => {
   await renderInsightsTab({ data: { insights } });
   await openSegment('Blog');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'First job' }));
-  await flushUpdates();
+  await selectOption('First job');
 
   expect(getVisibleTitles()).toEqual(['My first week']);
 });

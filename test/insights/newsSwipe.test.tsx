@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildNewsItem, buildProblem, buildSavedInsight, pressButton, type ServerData } from '../support';
+import {
+  buildNewsItem,
+  buildProblem,
+  buildSavedInsight,
+  pressButton,
+  pressText,
+  type ServerData,
+} from '../support';
 import { getTopCard, swipeTopCard } from '../support/cardStack';
-import { openSegment, pressText, renderInsightsTab, searchInsights } from './support';
+import { openSegment, renderInsightsTab, searchInsights } from './support';
 
 const articles = Array.from({ length: 21 }, (_, index) => buildNewsItem({ headline: `Story ${index}.` }));
 
@@ -57,7 +64,6 @@ test('the end state counts the saved articles', async () => {
 });
 
 test('during a search, the stack has only the matching articles', async () => {
-  jest.useFakeTimers();
   await renderInsightsTab({ data: { insights: articles } });
   await searchInsights('Story 7');
   await openSegment('News');

@@ -2,9 +2,17 @@ import { act, screen } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 
 import type { Interview } from '../../src/services/api/types';
-import { buildBlogItem, buildInterviewItem, device, flushUpdates, pressButton, renderApp } from '../support';
+import {
+  buildBlogItem,
+  buildInterviewItem,
+  device,
+  flushUpdates,
+  pressButton,
+  pressText,
+  renderApp,
+} from '../support';
 import { FakeVideoPlayer } from '../support/fakeVideoPlayer';
-import { emitPlayerEvent, getPlayer, pressText } from './support';
+import { emitPlayerEvent, getPlayer } from './support';
 
 const transcript = Array.from({ length: 12 }, (_, index) => ({
   startSec: index * 10,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInterviewItem, openTab, pressButton, renderApp } from '../support';
-import { emitPlayerEvent, getPlayer, pressText } from './support';
+import { buildInterviewItem, openTab, pressButton, pressText, renderApp } from '../support';
+import { emitPlayerEvent, getPlayer } from './support';
 
 const interview = buildInterviewItem({ durationSec: 420 });
 const path = `interviews/${interview.itemId}`;

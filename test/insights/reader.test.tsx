@@ -9,11 +9,12 @@ import {
   buildProblem,
   device,
   flushUpdates,
+  type Handlers,
   pressButton,
+  pressText,
   renderApp,
 } from '../support';
-import type { Handlers } from '../support/api/types';
-import { openSegment, pressText, renderInsightsTab } from './support';
+import { openSegment, renderInsightsTab } from './support';
 
 const post = buildBlogItem({
   title: 'My one-page CV',
@@ -53,7 +54,6 @@ describe('a blog post', () => {
   });
 
   test('opens only its web links', async () => {
-    jest.mocked(openBrowserAsync).mockClear();
     await renderApp({ data, path });
 
     await pressText('call me');

@@ -11,10 +11,11 @@ import {
   flushUpdates,
   openTab,
   pressButton,
+  pressText,
   renderApp,
 } from '../support';
 import { dragAndRelease } from '../support/cardStack';
-import { openSegment, pressText } from './support';
+import { openSegment } from './support';
 
 async function openSavedInsights() {
   await openTab('Saved');
@@ -22,7 +23,6 @@ async function openSavedInsights() {
 }
 
 async function renderSavedInsights(savedInsights: SavedInsight[]) {
-  jest.useFakeTimers();
   const app = await renderApp({ data: { savedInsights } });
   await openSavedInsights();
   return app;

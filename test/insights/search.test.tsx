@@ -22,10 +22,6 @@ function getResultTypes() {
     .map(({ props }) => props.testID.replace('insight-row-', ''));
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('acceptance 11: a search for "negotiation" finds interviews, blog posts and news, and no jobs', async () => {
   const jobs = [buildJobSummary({ title: 'Negotiation Analyst' })];
   const { api } = await renderInsightsTab({ data: { insights, jobs } });

@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, flushUpdates, openTab, renderApp, type RenderAppOptions } from '../support';
+import {
+  advanceTime,
+  flushUpdates,
+  openTab,
+  pressElement,
+  renderApp,
+  type RenderAppOptions,
+} from '../support';
 import type { FakeVideoPlayer } from '../support/fakeVideoPlayer';
 
 const DEBOUNCE_DELAY_MS = 250;
@@ -11,19 +18,10 @@ export async function renderInsightsTab(options?: RenderAppOptions<object>) {
   return app;
 }
 
-export async function openSegment(name: string) {
-  fireEvent.press(screen.getAllByRole('tab', { name })[0]);
-  await flushUpdates();
-  await flushUpdates();
+export function openSegment(name: string) {
+  return pressElement(screen.getAllByRole('tab', { name })[0]);
 }
 
-export async function pressText(text: string | RegExp) {
-  fireEvent.press(await screen.findByText(text));
-  await flushUpdates();
-  await flushUpdates();
-}
-
-/** Requires fake timers. */
 export async function searchInsights(text: string) {
   fireEvent.changeText(screen.getByLabelText('Search insights'), text);
   await advanceTime(DEBOUNCE_DELAY_MS);

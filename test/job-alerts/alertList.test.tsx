@@ -86,7 +86,6 @@ it('shows the empty state after the last alert is deleted', async () => {
 
 it('restores a deleted alert with Undo', async () => {
   await openJobAlerts({ data: { jobAlerts: [riskAlert] } });
-  jest.useFakeTimers();
   await pressButton('Delete alert for “risk”, Internship');
 
   await pressButton('Undo');
@@ -99,7 +98,6 @@ it('keeps the alert and reports a failed deletion', async () => {
     data: { jobAlerts: [riskAlert] },
     handlers: { 'DELETE /job-alerts/{id}': () => buildProblem(500) },
   });
-  jest.useFakeTimers();
 
   await pressButton('Delete alert for “risk”, Internship');
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import {
@@ -9,9 +9,9 @@ import {
   buildJobSummary,
   buildProblem,
   device,
-  flushUpdates,
   openTab,
   pressButton,
+  pressText,
   renderApp,
 } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
@@ -25,16 +25,11 @@ async function renderJobList() {
   return app;
 }
 
-async function openListedJob() {
-  fireEvent.press(await screen.findByText(listedJob.title));
-  await flushUpdates();
-}
-
 test('the list’s summary appears before the response', async () => {
   const { api } = await renderJobList();
   api.delayResponses('GET /jobs/{id}');
 
-  await openListedJob();
+  await pressText(listedJob.title);
 
   expect(screen.getByRole('heading', { name: listedJob.title })).toBeOnTheScreen();
   expect(screen.getByLabelText('Loading the description')).toBeOnTheScreen();
@@ -43,7 +38,7 @@ test('the list’s summary appears before the response', async () => {
 test('Retry loads the description after a server error', async () => {
   const { api } = await renderJobList();
   api.setHandler('GET /jobs/{id}', () => buildProblem(500));
-  await openListedJob();
+  await pressText(listedJob.title);
   api.resetHandler('GET /jobs/{id}');
 
   await pressButton('Retry');
@@ -54,7 +49,7 @@ test('Retry loads the description after a server error', async () => {
 test('a description that is missing offline loads on reconnection', async () => {
   await renderJobList();
   device.setOnline(false);
-  await openListedJob();
+  await pressText(listedJob.title);
   expect(screen.getByText('The description will appear when you’re back online.')).toBeOnTheScreen();
 
   device.setOnline(true);
@@ -67,7 +62,7 @@ test('the job on an unopened deck card is readable offline', async () => {
   await renderApp({ data: { deck: buildDeck([card]) } });
   device.setOnline(false);
 
-  fireEvent.press(screen.getByText('Risk Analyst'));
+  await pressText('Risk Analyst');
 
   expect(await screen.findByText('Model credit risk.')).toBeOnTheScreen();
 });
@@ -128,7 +123,7 @@ test('a similar job opens its own detail', async () => {
   );
   api.data.jobs.push(listedJob);
 
-  await openListedJob();
+  await pressText(listedJob.title);
 
   expect(screen.getByRole('heading', { name: listedJob.title })).toBeOnTheScreen();
 });

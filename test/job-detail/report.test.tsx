@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { device, pressButton } from '../support';
+import { device, pressButton, selectOption } from '../support';
 import { renderJobDetail } from '../support/jobDetail';
 
 async function openReportForm() {
@@ -23,7 +23,7 @@ test.each([
 ])('"%s" is sent as %s', async (name, reason) => {
   const { api } = await openReportForm();
 
-  fireEvent.press(screen.getByRole('radio', { name }));
+  await selectOption(name);
   await pressButton('Send report');
 
   expect(api.getRequests('PUT /jobs/{id}/report')).toMatchObject([{ body: { reason } }]);
@@ -31,7 +31,7 @@ test.each([
 
 test('a failed report shows its error and keeps the reason', async () => {
   await openReportForm();
-  fireEvent.press(screen.getByRole('radio', { name: 'It’s closed' }));
+  await selectOption('It’s closed');
   device.setOnline(false);
 
   await pressButton('Send report');

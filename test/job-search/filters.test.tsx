@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLocationSuggestion, type FakeApi, flushUpdates, pressButton } from '../support';
+import { buildLocationSuggestion, type FakeApi, pressButton, selectOption } from '../support';
 import { getSearchField, renderJobsTab, typeQuery } from '../support/jobSearch';
 
 function getLastSearch(api: FakeApi) {
   return api.getRequests('GET /jobs').at(-1)?.query;
-}
-
-async function selectOption(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await flushUpdates();
 }
 
 function toggleVisaSwitch() {

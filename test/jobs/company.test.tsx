@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildCompany,
@@ -6,8 +6,8 @@ import {
   buildJobItem,
   buildJobSummary,
   buildProblem,
-  flushUpdates,
   pressButton,
+  pressElement,
   renderApp,
   type RenderAppOptions,
 } from '../support';
@@ -22,8 +22,7 @@ async function openCompany({ data, handlers }: RenderAppOptions) {
     data: { unlistedItems: [buildJobItem(linkedJob)], ...data },
     handlers,
   });
-  fireEvent.press(await screen.findByRole('link', { name: 'Fernway' }));
-  await flushUpdates();
+  await pressElement(await screen.findByRole('link', { name: 'Fernway' }));
   return app;
 }
 

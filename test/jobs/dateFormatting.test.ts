@@ -1,7 +1,7 @@
 import { formatCalendarDate, formatRelativeDate } from '../../src/utils/dateFormatting';
 
 describe('formatRelativeDate', () => {
-  // Timestamps without an offset are local, so the results hold in every time zone.
+  // Local times in London, where the clocks went forward on 28 March.
   const now = Date.parse('2027-03-29T00:10');
 
   it.each([

@@ -15,8 +15,7 @@ function getRenderedJobIds() {
 }
 
 beforeEach(async () => {
-  // Cards also render on the hour.
-  await renderJobsTab({ data: { jobs } }, new Date().setMinutes(30));
+  await renderJobsTab({ data: { jobs } });
   jest.mocked(JobCardHeader).mockClear();
 });
 

@@ -6,7 +6,7 @@ import { device } from '../support/device';
 const MINUTE_MS = 60_000;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: Date.parse('2027-03-01T10:15') });
+  jest.setSystemTime(Date.parse('2027-03-01T10:15'));
 });
 
 it('updates when the timestamp passes', () => {

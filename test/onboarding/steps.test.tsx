@@ -30,6 +30,7 @@ describe('step 1', () => {
   it('removes an error as soon as the input is corrected', async () => {
     await renderOnboarding();
     await completeAboutStep('');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter your name');
 
     await fillField('Name', 'Amara');
 

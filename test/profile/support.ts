@@ -1,6 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { device, flushUpdates, openTab, pressButton, renderApp, type RenderAppOptions } from '../support';
+import {
+  device,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressElement,
+  renderApp,
+  type RenderAppOptions,
+} from '../support';
 
 /** Opens the Profile tab, then the screen behind its button `name`. */
 export async function renderFromProfile(name: string | RegExp, options?: RenderAppOptions<object>) {
@@ -14,9 +22,8 @@ export function getSwitch(name: string) {
   return screen.getByRole('switch', { name });
 }
 
-export async function toggleSwitch(name: string) {
-  fireEvent.press(getSwitch(name));
-  await flushUpdates();
+export function toggleSwitch(name: string) {
+  return pressElement(getSwitch(name));
 }
 
 export async function returnToApp() {

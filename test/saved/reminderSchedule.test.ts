@@ -5,8 +5,6 @@ import { setProcessTimeZone } from '../support/processTimeZone';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 
-beforeEach(() => setProcessTimeZone('Europe/London'));
-
 function getReminderTimes(overrides: Partial<JobSummary>, now = NOW) {
   return buildDeadlineReminders([buildJobSummary(overrides)], now).map(({ date }) =>
     date.toISOString().slice(0, 16),

@@ -21,11 +21,6 @@ jest.mock('../../src/store/createAppStore', () => ({
 
 const EXPECTED_TIMES = ['2027-02-26T09:00:00.000Z', '2027-02-28T09:00:00.000Z'];
 
-beforeEach(() => {
-  setProcessTimeZone('Europe/London');
-  jest.useFakeTimers({ now: new Date('2027-02-10T12:00:00Z') });
-});
-
 /** Saves a job whose deadline is 1 March from the deck. */
 async function saveJobWithDeadline(notificationPermission: NotificationPermissionStatus = 'granted') {
   const content = buildJobItem({ deadline: '2027-03-01' });

@@ -43,8 +43,6 @@ async function dragRow(jobId: string, translationX: number) {
   await advanceTime(400);
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 1, 10, 12) }));
-
 test('acceptance 6: a job saved offline appears on a second device after reconnecting', async () => {
   const job = buildJobSummary();
   const { api } = await renderApp({ data: { jobs: [job] } });
@@ -76,7 +74,7 @@ test('acceptance 12: a saved job past its deadline is greyed as Closed, with App
   expect(await screen.findByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 
-test('a newly saved job is listed first, and each row says when it was saved', async () => {
+test('a newly saved job is listed first', async () => {
   const job = buildJobSummary();
   const { api } = await renderSavedJobs([{ id: 'a' }, { id: 'b' }]);
   api.data.jobs = [job];
@@ -86,6 +84,11 @@ test('a newly saved job is listed first, and each row says when it was saved', a
   await openTab('Saved');
 
   expect(getListedJobIds()).toEqual([job.id, 'a', 'b']);
+});
+
+test('a row says when its job was saved', async () => {
+  await renderSavedJobs([{ id: 'a' }, { id: 'b' }]);
+
   expect(screen.getByTestId('job-card-b')).toHaveTextContent(/Saved 3 days ago/);
 });
 

@@ -5,9 +5,7 @@ import { renderApp, type RenderAppOptions } from './renderApp';
 
 const DEBOUNCE_DELAY_MS = 250;
 
-/** Opens the Jobs tab under fake timers. */
-export async function renderJobsTab(options?: RenderAppOptions<object>, now = Date.now()) {
-  jest.useFakeTimers({ now });
+export async function renderJobsTab(options?: RenderAppOptions<object>) {
   const app = await renderApp(options);
   await openTab('Jobs');
   return app;

@@ -33,8 +33,6 @@ export async function flushUpdates() {
 
 async function launchApp(services: Services, api: FakeApi, { path }: LaunchOptions) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? Linking.createURL(path) : null);
-  // The whole app updates from responses and timers that no test step owns, so act warnings do not apply.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App services={services} />);
 
   // A response can mount a screen that sends further requests.

@@ -4,7 +4,6 @@ import { ToastHost } from '../../src/components/ui';
 import { showToast } from '../../src/services/toast';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   render(<ToastHost />);
 });
 

@@ -48,15 +48,26 @@ describe('when unlock alerts can be delivered', () => {
     await waitFor(() => expect(api.data.unlocks.filter(({ seen }) => seen)).toHaveLength(25));
   });
 
-  it('shows no tab badge, and does not repeat a failed request', async () => {
-    const { api } = await renderApp({
-      notificationPermission: 'granted',
-      data: { unlocks: [buildUnlock()] },
-      handlers: { 'POST /unlocks/seen': () => buildProblem(500) },
+  describe('and marking them as seen fails', () => {
+    function renderWithFailure() {
+      return renderApp({
+        notificationPermission: 'granted',
+        data: { unlocks: [buildUnlock()] },
+        handlers: { 'POST /unlocks/seen': () => buildProblem(500) },
+      });
+    }
+
+    it('shows no tab badge', async () => {
+      await renderWithFailure();
+
+      expect(screen.getByTestId('tab-Profile')).toHaveAccessibleName('Profile');
     });
 
-    expect(screen.getByTestId('tab-Profile')).toHaveAccessibleName('Profile');
-    expect(api.getRequests('POST /unlocks/seen')).toHaveLength(1);
+    it('does not repeat the request', async () => {
+      const { api } = await renderWithFailure();
+
+      expect(api.getRequests('POST /unlocks/seen')).toHaveLength(1);
+    });
   });
 
   it('counts seen unlocks as new on the Profile row, after a relaunch too', async () => {
