@@ -54,7 +54,7 @@ describe('when the local date changes', () => {
     buildDeck([buildDeckCard(buildJobItem({ title: 'New job' }))], { date: '2027-03-02' });
 
   async function renderBeforeMidnight() {
-    jest.useFakeTimers({ now: new Date(2027, 2, 1, 23, 59) });
+    jest.setSystemTime(new Date(2027, 2, 1, 23, 59));
     return renderApp({ data: { deck: { ...buildJobDeck(1), date: '2027-03-01' } } });
   }
 
@@ -114,7 +114,7 @@ test.each([
   [12, 'Good afternoon, Amara'],
   [1, 'Good evening, Amara'],
 ])('at hour %i the greeting is "%s"', async (hour, expectedGreeting) => {
-  jest.useFakeTimers({ now: new Date(2027, 2, 1, hour) });
+  jest.setSystemTime(new Date(2027, 2, 1, hour));
 
   await renderJobDeck(1);
 
@@ -130,7 +130,7 @@ test('an empty deck offers the Feed and shows no progress', async () => {
 });
 
 test('a job that closes while the device is offline leaves the stack', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 2, 1, 10, 59) });
+  jest.setSystemTime(new Date(2027, 2, 1, 10, 59));
   const closingJob = buildJobItem({ title: 'Closing job', closesAt: new Date(2027, 2, 1, 11).toISOString() });
   await renderApp({
     data: {

@@ -3,8 +3,6 @@ import { renderFromProfile, toggleSwitch } from '../profile/support';
 import { buildDeck, buildDeckCard, buildJobItem, pressButton, renderApp } from '../support';
 import { setProcessTimeZone } from '../support/processTimeZone';
 
-beforeEach(() => setProcessTimeZone('Europe/London'));
-
 it.each([
   ['Europe/London', '2027-03-26T12:00:00Z', ['2027-03-27T09:00:00.000Z', '2027-03-28T08:00:00.000Z']],
   ['Asia/Kolkata', '2027-01-10T02:00:00Z', ['2027-01-10T03:30:00.000Z', '2027-01-11T03:30:00.000Z']],
@@ -20,7 +18,7 @@ it.each([
   ['pending', '2027-01-10T09:00:00Z'],
   ['dismissed', '2027-01-11T09:00:00Z'],
 ] as const)('with today’s cards %s at 07:00, first alerts at %s', async (state, expectedTime) => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-10T07:00:00Z') });
+  jest.setSystemTime(Date.parse('2027-01-10T07:00:00Z'));
   const deck = buildDeck([buildDeckCard(buildJobItem(), { state })]);
 
   const { services } = await renderApp({ notificationPermission: 'granted', data: { deck } });

@@ -91,7 +91,6 @@ describe('a stored session', () => {
   });
 
   it.each([-1, 1])('survives a device clock that is off by %d day', async (dayCount) => {
-    jest.useFakeTimers();
     const { api, relaunchApp } = await renderApp();
     api.auth.expireAccessTokens();
     jest.setSystemTime(new Date(getRelativeTimestamp(dayCount)));

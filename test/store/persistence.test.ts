@@ -47,7 +47,6 @@ it('writes no token to AsyncStorage', async () => {
 });
 
 it('writes a queued change when the app enters the background, without waiting for a timer', async () => {
-  jest.useFakeTimers();
   const { runThunk } = await launchStore();
   device.setOnline(false);
   await runThunk(toggleFavourite(buildJobSummary({ id: 'analyst' })));

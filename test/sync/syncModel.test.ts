@@ -159,7 +159,6 @@ async function createSimulation() {
 }
 
 it("keeps the device at, and brings the server to, each user's last accepted intent", async () => {
-  jest.useFakeTimers();
   const steps = fc.array(fc.tuple(fc.nat(1000), fc.nat(2)), { minLength: 6, maxLength: 14 });
 
   await fc.assert(

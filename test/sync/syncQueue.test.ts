@@ -42,7 +42,7 @@ describe('replay', () => {
   });
 
   it('doubles the delay between retries of a 5xx, up to 30 seconds', async () => {
-    jest.useFakeTimers({ now: 0 });
+    jest.setSystemTime(0);
     const { api, runThunk } = await launchStore({ jobs: [job] });
     const attemptTimesSec: number[] = [];
     api.setHandler('PUT /favourites/{jobId}', () => {

@@ -24,10 +24,6 @@ function createTask() {
   });
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 async function startUpload(overrides?: Partial<ChunkRequest>) {
   const task = createTask();
   const sendRequest = jest.fn(() => task);

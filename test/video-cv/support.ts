@@ -12,7 +12,6 @@ export function getTile() {
 }
 
 export async function openProfile(options?: RenderAppOptions<object>) {
-  jest.useFakeTimers();
   const app = await renderApp(options);
   const server = addUploadHandlers(app.api);
   await openTab('Profile');

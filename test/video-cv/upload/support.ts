@@ -7,7 +7,6 @@ import { addUploadHandlers } from '../uploadHandlers';
 export const CHUNK_ROUTE = 'PUT /video-cv/{id}/chunk';
 
 export async function launchWithRecording(sizeBytes = RECORDING_BYTES) {
-  jest.useFakeTimers();
   const app = await launchStore({}, []);
   const server = addUploadHandlers(app.api);
   app.services.recordingStorage.fileNames.add('take.mov');
