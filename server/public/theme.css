@@ -69,7 +69,7 @@ body {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 13vw);
   font-weight: 800;
   line-height: 2.125rem;
   letter-spacing: -0.02em;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '../components/query';
-import { Screen, Spinner, TextLink } from '../components/ui';
+import { ContentScrollView, EmptyState, Screen, Spinner, TextLink } from '../components/ui';
 import { hasQueryFailed } from '../hooks/queryState';
 import { useProfile } from '../hooks/useProfile';
 import { useSignOut } from '../hooks/useSession';
@@ -22,9 +22,11 @@ export function ProfileLoadingScreen(): ReactElement {
         query={profileQuery}
         contentName="your profile"
         skeleton={
-          <View style={styles.spinner}>
-            <Spinner label="Loading your profile" size="large" />
-          </View>
+          <ContentScrollView>
+            <EmptyState icon="school" title="Just a moment" message="We’re getting your profile ready.">
+              <Spinner label="Loading your profile" />
+            </EmptyState>
+          </ContentScrollView>
         }
       >
         {() => null}
@@ -35,5 +37,4 @@ export function ProfileLoadingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-end', paddingHorizontal: spacing.gutter },
-  spinner: { flex: 1, justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ContentItem } from '../../services/api/types';
 import { getCoverImageUrl } from '../../services/contentImages';
-import { type GradientName, spacing } from '../../theme';
+import { radii, spacing, type GradientName } from '../../theme';
 import { formatPay } from '../../utils/jobFormatting';
 import { DeadlineBadge } from '../jobs/DeadlineBadge';
 import { MatchReason } from '../jobs/MatchReason';
@@ -53,5 +53,6 @@ export function LargeTextCard({ content, reason, gradient }: LargeTextCardProps)
 
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: spacing.lg },
-  cover: { flexGrow: 1 },
+  // The margin keeps the cover out of the edge that shows below the card in front.
+  cover: { flexGrow: 1, margin: spacing.md, marginTop: 0, borderRadius: radii.card },
 });

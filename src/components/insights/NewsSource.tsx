@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import type { NewsArticle } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/dateFormatting';
-import { CompanyLogo, Text } from '../ui';
+import { CompanyLogo, OptionalArtwork, Text } from '../ui';
 
 /** The publication's monogram and name, and the article's age. */
 export function NewsSource({ article }: { article: NewsArticle }): ReactElement {
@@ -13,7 +13,9 @@ export function NewsSource({ article }: { article: NewsArticle }): ReactElement 
 
   return (
     <View style={styles.row}>
-      <CompanyLogo name={article.sourceName} size={26} />
+      <OptionalArtwork>
+        <CompanyLogo name={article.sourceName} size={26} />
+      </OptionalArtwork>
       <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
         {article.sourceName}
       </Text>

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   // The action wraps when it would leave the message less than its flexBasis.
-  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: '50%', minWidth: 0, paddingVertical: spacing.md },
   narrowMessage: { flexBasis: '68%' },
-  action: { justifyContent: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+  action: { justifyContent: 'flex-end', marginLeft: 'auto', maxWidth: '100%', paddingVertical: spacing.sm },
 });
