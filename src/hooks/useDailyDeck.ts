@@ -5,6 +5,7 @@ import type { DeckCard } from '../services/api/types';
 import { useAppDispatch } from '../store/hooks';
 import { isCardSwiped } from '../store/sync/applyChange';
 import { saveCardState } from '../store/sync/syncThunks';
+import type { GradientName } from '../theme';
 import { isJobClosed } from '../utils/jobDeadline';
 import type { QueryState } from './queryState';
 import type { CardStackState, Swipe, SwipeDirection } from './useCardStack';
@@ -22,7 +23,7 @@ export interface DailyDeck {
   /** Returns false when a save is refused at a list's limit. */
   swipeCard: (card: DeckCard, direction: SwipeDirection) => boolean;
   undoSwipe: (swipe: Swipe<DeckCard>) => void;
-  openCard: (card: DeckCard) => void;
+  openCard: (card: DeckCard, gradient?: GradientName) => void;
 }
 
 /** Cards that are not in `swipedCardIds` were swiped earlier or on another device, and keep position order. */
@@ -72,9 +73,9 @@ export function useDailyDeck(): DailyDeck {
       return isQueued;
     },
     undoSwipe: ({ item: card }) => void dispatch(saveCardState(card.id, 'pending')),
-    openCard(card) {
+    openCard(card, gradient) {
       if (card.state === 'pending') dispatch(saveCardState(card.id, 'opened'));
-      openContentItem(card);
+      openContentItem(card, { gradient });
     },
   };
 }

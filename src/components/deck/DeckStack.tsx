@@ -36,7 +36,7 @@ export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
           endState={<DeckEndState swipes={swipes} onUndo={undoSwipe} onOpenFeed={onOpenFeed} />}
           onSwipe={swipeCard}
           onUndo={undoSwipe}
-          onOpen={openCard}
+          onOpen={(card) => openCard(card, gradientsByItemId.get(card.itemId))}
         />
       )}
     </QueryView>
