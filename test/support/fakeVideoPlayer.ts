@@ -26,3 +26,6 @@ export class FakeVideoPlayer {
     this.emit('playingChange', { isPlaying });
   }
 }
+
+/** The `ref` of every mocked `VideoView`. */
+export const fakeVideoView = { exitFullscreen: jest.fn(async () => undefined) };

@@ -64,11 +64,14 @@ jest.mock('expo-notifications', () => ({
 }));
 
 jest.mock('expo-video', () => {
-  const { useState } = require('react');
+  const { createElement, useImperativeHandle, useState } = require('react');
   const { View } = require('react-native');
-  const { FakeVideoPlayer } = require('./fakeVideoPlayer');
+  const { FakeVideoPlayer, fakeVideoView } = require('./fakeVideoPlayer');
   return {
-    VideoView: View,
+    VideoView({ ref, ...props }: { ref: unknown }) {
+      useImperativeHandle(ref, () => fakeVideoView);
+      return createElement(View, props);
+    },
     useVideoPlayer: jest.fn(function useVideoPlayer(_source, setUpPlayer) {
       const [player] = useState(() => {
         const newPlayer = new FakeVideoPlayer();

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -16,14 +16,25 @@ interface VideoSurfaceProps extends VideoPlaybackOptions {
 }
 
 /** The native player and its controls. The poster covers them until the video has loaded. */
-export function VideoSurface({ poster, isOffline, ...playbackOptions }: VideoSurfaceProps): ReactElement {
+export function VideoSurface({
+  poster,
+  isOffline,
+  onError,
+  ...playbackOptions
+}: VideoSurfaceProps): ReactElement {
   const styles = useStyles();
-  const { player, hasLoaded, isBuffering } = useVideoPlayback(playbackOptions);
+  const viewRef = useRef<VideoView>(null);
+  const { player, hasLoaded, isBuffering } = useVideoPlayback({
+    ...playbackOptions,
+    // Unmounting this view would leave its full screen open. Outside full screen, the call can reject.
+    onError: () => viewRef.current?.exitFullscreen().then(onError, onError),
+  });
   const isWaiting = !hasLoaded || isBuffering;
 
   return (
     <>
       <VideoView
+        ref={viewRef}
         testID="video-view"
         player={player}
         nativeControls
