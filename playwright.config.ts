@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
+import { TIME_ZONE } from './e2e/support/timeZone';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -30,7 +31,7 @@ export default defineConfig({
     isMobile: true,
     hasTouch: true,
     locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
