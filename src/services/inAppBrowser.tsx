@@ -113,7 +113,7 @@ function NativeBrowserView({
     // Suppresses the library's own error view.
     event.preventDefault();
     const needsBrowserSheet = isCleartextError(event.nativeEvent);
-    if (needsBrowserSheet) openWebPage(requestedUrl.current);
+    if (needsBrowserSheet) openWebPage(Platform.OS === 'ios' ? requestedUrl.current : event.nativeEvent.url);
 
     // iOS keeps the previous page after a failed navigation, and a reload would clear its form.
     if (Platform.OS === 'ios' && loadedLocation.current) {

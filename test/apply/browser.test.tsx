@@ -35,8 +35,13 @@ function failPageLoad(nativeEvent = { code: -2, description: 'The host was not f
   fireEvent(getWebView(), 'error', { nativeEvent, preventDefault: jest.fn() });
 }
 
+/** Only iOS reports `isTopFrame`. */
 function startNavigation(url: string, isTopFrame = true) {
-  fireEvent(getWebView(), 'shouldStartLoadWithRequest', { url, isTopFrame });
+  fireEvent(
+    getWebView(),
+    'shouldStartLoadWithRequest',
+    Platform.OS === 'ios' ? { url, isTopFrame } : { url },
+  );
 }
 
 describe('isolation', () => {
@@ -195,7 +200,7 @@ describe('an http page that the system refuses to load in the app', () => {
   const CLEARTEXT_ERROR =
     Platform.OS === 'ios'
       ? { code: -1022, description: 'App Transport Security requires a secure connection' }
-      : { code: -1, description: 'net::ERR_CLEARTEXT_NOT_PERMITTED' };
+      : { code: -1, description: 'net::ERR_CLEARTEXT_NOT_PERMITTED', url: HTTP_URL };
 
   test('opens in the browser sheet when it is the first page', async () => {
     await openApply(HTTP_URL);
