@@ -1,4 +1,9 @@
-import { getStateFromPath, type NavigationAction, StackActions } from '@react-navigation/native';
+import {
+  CommonActions,
+  getStateFromPath,
+  type NavigationAction,
+  StackActions,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import type { RootParamList } from './types';
@@ -17,7 +22,9 @@ export function getDeepLinkAction(url: string): NavigationAction | undefined {
   const [path] = url.replace(createURL(''), '').split(/[?#]/);
   try {
     const route = getStateFromPath<RootParamList>(path, { screens: PATHS_BY_ROUTE })?.routes[0];
-    return route && StackActions.push(route.name, route.params);
+    if (!route) return undefined;
+    // `navigate` would replace the item on screen; `push` would repeat a screen that has no parameters.
+    return route.params ? StackActions.push(route.name, route.params) : CommonActions.navigate(route.name);
   } catch {
     // path has invalid percent-encoding.
     return undefined;

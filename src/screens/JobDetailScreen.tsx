@@ -13,8 +13,7 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetai
   const jobQuery = useJobDetail(jobId, summary);
 
   if (jobQuery.data && !isNotFoundError(jobQuery.error)) {
-    // A deep link can replace the job on this screen; the key resets the sheets and the scroll position.
-    return <JobPage key={jobId} job={jobQuery.data} gradient={gradient} query={jobQuery} />;
+    return <JobPage job={jobQuery.data} gradient={gradient} query={jobQuery} />;
   }
 
   return (

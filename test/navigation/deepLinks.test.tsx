@@ -99,6 +99,15 @@ it('opens a linked job above the job on screen', async () => {
   expect(getVisibleRoute()).toEqual({ name: 'JobDetail', params: { jobId: '1' } });
 });
 
+it('does not open Unlocks above Unlocks', async () => {
+  await renderApp({ path: 'unlocks' });
+  device.openUrl('com.graddeck.app://unlocks');
+
+  await pressButton('Back');
+
+  expect(getVisibleRoute()).toEqual({ name: 'Deck' });
+});
+
 it('opens the same link again while the app is running', async () => {
   await renderApp({ path: 'unlocks' });
   await pressButton('Back');

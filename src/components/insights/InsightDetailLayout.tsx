@@ -37,9 +37,7 @@ export function InsightDetailLayout<Insight extends InsightItem>({
         accessory={isAvailable && query.data && <SaveInsightButton insight={query.data} />}
         onBack={navigation.goBack}
       />
-      {/* A deep link can replace the item on this screen; the key resets the player and the scroll position. */}
       <QueryView
-        key={insightKey.itemId}
         query={query}
         contentName={`this ${noun}`}
         hasNotice={false}
