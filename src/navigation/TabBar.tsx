@@ -53,12 +53,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <Icon name={isSelected ? icons.selected : icons.unselected} size={24} color={color} />
             {Boolean(badge) && (
               <View style={styles.badge}>
-                <Text variant="badge" color="surface" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+                <Text variant="badge" color="surface" maxFontScale={MAX_LABEL_FONT_SCALE}>
                   {badge}
                 </Text>
               </View>
             )}
-            <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            <Text variant="badge" color={color} maxFontScale={MAX_LABEL_FONT_SCALE}>
               {route.name}
             </Text>
           </Touchable>

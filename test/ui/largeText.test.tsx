@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { JobCardHeader } from '../../src/components/jobs/JobCardHeader';
@@ -9,23 +9,34 @@ import { buildJob } from '../support';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-function getMaxFontScale(text: string) {
-  return screen.getByText(text).props.maxFontSizeMultiplier;
+function setFontScale(fontScale: number) {
+  act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } }));
 }
 
-function renderJobHeader(fontScale: number) {
-  act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } }));
+/** Returns the sizes in points at which the system draws `text`. */
+function getTextSize(text: string) {
+  const { allowFontScaling, style } = screen.getByText(text).props;
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  const systemScale = allowFontScaling ? Dimensions.get('window').fontScale : 1;
+  return { fontSize: fontSize * systemScale, lineHeight: lineHeight * systemScale };
+}
+
+function renderJobHeader() {
   render(<JobCardHeader job={buildJob({ company: 'Halden Capital' })} isMuted={false} />);
 }
 
+beforeEach(() => setFontScale(2));
+
 it('shows the logo of a row on a small phone at the default text size', () => {
-  renderJobHeader(1);
+  setFontScale(1);
+
+  renderJobHeader();
 
   expect(screen.getByText('HC', INCLUDE_HIDDEN)).toBeOnTheScreen();
 });
 
 it('omits the logo of a row on a small phone at 200% text', () => {
-  renderJobHeader(2);
+  renderJobHeader();
 
   expect(screen.queryByText('HC', INCLUDE_HIDDEN)).toBeNull();
 });
@@ -42,19 +53,19 @@ it('keeps the heading styles in order of size at the largest text size', () => {
     </>,
   );
 
-  const fontSizes = variants.map((variant) => typography[variant].fontSize * getMaxFontScale(variant));
+  const fontSizes = variants.map((variant) => getTextSize(variant).fontSize);
 
   expect(fontSizes).toEqual(fontSizes.toSorted((first, second) => second - first));
 });
 
-it('limits the scale of text in a fixed area', () => {
+it('limits the font size and line height in a fixed area', () => {
   render(
-    <FontScaleLimit maximum={1.2}>
+    <FontScaleLimit maximum={1.5}>
       <Text>Apply</Text>
     </FontScaleLimit>,
   );
 
-  expect(getMaxFontScale('Apply')).toBe(1.2);
+  expect(getTextSize('Apply')).toEqual({ fontSize: 22.5, lineHeight: 33 });
 });
 
 it('does not limit a sheet that opens from a fixed area', () => {
@@ -67,5 +78,5 @@ it('does not limit a sheet that opens from a fixed area', () => {
     { wrapper: SafeAreaProvider },
   );
 
-  expect(getMaxFontScale('Only you can see it.')).toBe(2);
+  expect(getTextSize('Only you can see it.').fontSize).toBe(2 * typography.body.fontSize);
 });

@@ -56,7 +56,7 @@ export function BrowserHeader({
             variant="captionStrong"
             numberOfLines={1}
             ellipsizeMode="head"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            maxFontScale={COMPACT_MAX_FONT_SCALE}
             style={styles.hostname}
           >
             {hostname}

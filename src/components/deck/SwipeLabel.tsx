@@ -36,7 +36,7 @@ export function SwipeLabel({ direction, offsetX }: SwipeLabelProps): ReactElemen
       style={[styles.label, styles[direction], fadeStyle]}
     >
       <Icon name={icon} size={24} color={color} />
-      <Text variant="heading" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="heading" color={color} maxFontScale={COMPACT_MAX_FONT_SCALE}>
         {text}
       </Text>
     </Animated.View>

@@ -27,7 +27,7 @@ export const InterviewRow = memo(function InterviewRow({
     <Touchable style={isNarrow ? styles.column : styles.row} onPress={() => openContentItem(insight)}>
       <InsightCover insight={insight} style={styles.thumbnail}>
         <View style={styles.duration}>
-          <Text variant="badge" color="onMedia" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <Text variant="badge" color="onMedia" maxFontScale={COMPACT_MAX_FONT_SCALE}>
             {formatDuration(interview.durationSec)}
           </Text>
         </View>

@@ -64,7 +64,7 @@ export function CoverScrollView({
       >
         <View style={styles.barContent}>
           {!isCoverVisible && (
-            <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            <Text variant="cardTitle" numberOfLines={1} maxFontScale={COMPACT_MAX_FONT_SCALE}>
               {job.title}
             </Text>
           )}

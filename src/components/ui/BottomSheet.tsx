@@ -81,12 +81,7 @@ function SheetPanel({
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text
-              role="heading"
-              variant="heading"
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              style={styles.title}
-            >
+            <Text role="heading" variant="heading" maxFontScale={COMPACT_MAX_FONT_SCALE} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" color="textSecondary" onPress={() => onClose()} />

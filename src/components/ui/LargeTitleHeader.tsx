@@ -32,7 +32,7 @@ export function LargeTitleHeader({
                 {overline}
               </Text>
             )}
-            <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            <Text role="heading" variant="title" maxFontScale={MAX_TITLE_FONT_SCALE}>
               {title}
             </Text>
           </View>

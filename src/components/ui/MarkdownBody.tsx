@@ -7,6 +7,7 @@ import Markdown, {
   type RenderRules,
 } from 'react-native-markdown-display';
 import { openWebPage } from '../../services/openWebPage';
+import { MAX_FONT_SCALE } from '../../theme';
 import { isWebUrl } from '../../utils/isWebUrl';
 import { MarkdownImage } from './MarkdownImage';
 import { useBodyMarkdownStyles, useReaderMarkdownStyles } from './markdownStyles';
@@ -48,14 +49,22 @@ const rules: RenderRules = {
   hardbreak: () => null,
   list_item: (node, children, [list], styles) => (
     <View key={node.key} style={styles.list_item}>
-      <Text aria-hidden={list.type === 'bullet_list'} style={styles.listMarker}>
+      <Text
+        aria-hidden={list.type === 'bullet_list'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.listMarker}
+      >
         {list.type === 'bullet_list' ? '•' : `${Number(list.attributes.start ?? 1) + node.index}.`}
       </Text>
       <View style={styles.listContent}>{children}</View>
     </View>
   ),
   text: (node, _children, ancestors, styles, inheritedStyle) => (
-    <Text key={node.key} style={[inheritedStyle, ancestors.some(isWebLink) && styles.webLink]}>
+    <Text
+      key={node.key}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[inheritedStyle, ancestors.some(isWebLink) && styles.webLink]}
+    >
       {node.content}
     </Text>
   ),

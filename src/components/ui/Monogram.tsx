@@ -17,7 +17,7 @@ export function Monogram({ name, size, color, style }: MonogramProps): ReactElem
     <View aria-hidden style={[styles.monogram, { width: size, height: size }, style]}>
       <Text
         color={color}
-        allowFontScaling={false}
+        maxFontScale={1}
         style={[styles.initials, { fontSize: size * 0.36, lineHeight: size * 0.5 }]}
       >
         {getInitials(name)}

@@ -61,7 +61,7 @@ export function ProgressRing({
         </Svg>
       </View>
       {children ?? (
-        <Text variant="badge" allowFontScaling={false}>
+        <Text variant="badge" maxFontScale={1}>
           {value}/{maximum}
         </Text>
       )}

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                maxFontScale={COMPACT_MAX_FONT_SCALE}
               >
                 {segment.label}
               </Text>

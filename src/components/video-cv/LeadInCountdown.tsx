@@ -15,7 +15,7 @@ export function LeadInCountdown({ elapsedSec }: { elapsedSec: number }): ReactEl
   return (
     <View style={styles.container}>
       <View style={styles.circle}>
-        <Text testID="lead-in" variant="title" color="onMedia" allowFontScaling={false} style={styles.digit}>
+        <Text testID="lead-in" variant="title" color="onMedia" maxFontScale={1} style={styles.digit}>
           {remainingSec}
         </Text>
       </View>

@@ -23,13 +23,13 @@ export function PromptCard({ isRecording, recordedSec }: PromptCardProps): React
   return (
     <View style={styles.card}>
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <Text variant="badge" color="highlight" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="badge" color="highlight" maxFontScale={COMPACT_MAX_FONT_SCALE}>
         {mode === 'script' ? 'Your script' : `Prompt ${promptIndex + 1} of ${DEFAULT_PROMPTS.length}`}
       </Text>
       {mode === 'script' ? (
         <Teleprompter script={script.trim()} isRecording={isRecording} recordedSec={recordedSec} />
       ) : (
-        <Text variant="subheading" color="onMedia" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text variant="subheading" color="onMedia" maxFontScale={COMPACT_MAX_FONT_SCALE}>
           {DEFAULT_PROMPTS[promptIndex].text}
         </Text>
       )}

@@ -30,7 +30,7 @@ export function RecordingTimer({ isRecording, recordedSec }: RecordingTimerProps
       <Text
         variant="cardTitle"
         color={isEnding ? 'onHighlight' : 'onMedia'}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
         style={styles.time}
       >
         {formatPlaybackTime(remainingSec)}

@@ -38,7 +38,7 @@ export function Teleprompter({ script, isRecording, recordedSec }: TeleprompterP
       style={{ maxHeight }}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
     >
-      <Text variant="subheading" color="onMedia" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="subheading" color="onMedia" maxFontScale={COMPACT_MAX_FONT_SCALE}>
         {script}
       </Text>
     </ScrollView>

@@ -27,7 +27,7 @@ export function VideoMessage({ kind, onRetry }: VideoMessageProps): ReactElement
   const textProps = {
     color: 'onMedia',
     align: 'center',
-    maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+    maxFontScale: COMPACT_MAX_FONT_SCALE,
   } as const;
   useAnnouncement(title);
 

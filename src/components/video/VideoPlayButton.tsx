@@ -19,7 +19,7 @@ export function VideoPlayButton({ startPositionSec, onPress }: VideoPlayButtonPr
     <Touchable style={[StyleSheet.absoluteFill, styles.target]} onPress={() => onPress()}>
       <View style={styles.button}>
         <Icon name="play" color="onHighlight" />
-        <Text variant="bodyStrong" color="onHighlight" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text variant="bodyStrong" color="onHighlight" maxFontScale={COMPACT_MAX_FONT_SCALE}>
           {startPositionSec > 0 ? `Resume at ${formatPlaybackTime(startPositionSec)}` : 'Play'}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export function WelcomeHero(): ReactElement {
       <GradientBackdrop gradient="blue" focusY={0.6} />
       <View style={styles.brand}>
         <Icon name="school" size={28} color="highlight" />
-        <Text variant="heading" color="onMedia" allowFontScaling={false}>
+        <Text variant="heading" color="onMedia" maxFontScale={1}>
           GradDeck
         </Text>
       </View>
