@@ -1,4 +1,14 @@
-import { expect, getButton, goOffline, goOnline, launchApp, publishJob, test } from './support';
+import {
+  advanceClockUntilVisible,
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  launchApp,
+  pauseClock,
+  publishJob,
+  test,
+} from './support';
 import { launchAtJob, openApplications } from './support/jobDetail';
 
 test('"Yes, I applied" on return from Apply lists the job under Applications', async ({ page, user }) => {
@@ -42,15 +52,20 @@ test('Undo restores a removed application with its note and dates', async ({ pag
   await user.sendRequest('PUT', path, { stage: 'applied', changedAt: '2025-03-01T12:00:00.000Z' });
   await user.sendRequest('PUT', path, { stage: 'offer', note: 'Reply by Friday' });
   const expectedApplications = await user.sendRequest('GET', '/applications');
+  await page.clock.install();
   await launchApp(page, user);
   await openApplications(page);
 
   await getButton(page, 'Change stage').tap();
+  await expect(getButton(page, 'Remove application')).toBeInViewport({ ratio: 1 });
+  await pauseClock(page);
   await getButton(page, 'Remove application').tap();
+  await advanceClockUntilVisible(getButton(page, 'Undo'));
   const noteResponse = page.waitForResponse((response) =>
     /Reply by Friday/.test(response.request().postData() ?? ''),
   );
   await getButton(page, 'Undo').tap();
+  await page.clock.resume();
   await noteResponse;
 
   expect(await user.sendRequest('GET', '/applications')).toEqual(expectedApplications);

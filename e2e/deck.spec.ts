@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { Deck } from '../src/services/api/types';
 import {
   expect,
   getButton,
@@ -13,19 +12,14 @@ import {
   test,
   type User,
 } from './support';
+import { dismissCards, fetchCards, getTitle, getTopCard } from './support/deck';
 
-const getTopCard = (page: Page) => page.getByTestId('top-card');
-
-async function getCards(user: User) {
-  return (await user.sendRequest<Deck>('GET', '/deck')).cards;
+async function fetchCardStates(user: User, cardCount: number) {
+  return (await fetchCards(user)).slice(0, cardCount).map(({ state }) => state);
 }
 
-async function getCardStates(user: User, cardCount: number) {
-  return (await getCards(user)).slice(0, cardCount).map(({ state }) => state);
-}
-
-async function getCardTitles(user: User) {
-  return (await getCards(user)).map(({ item }) => ('headline' in item ? item.headline : (item.title ?? '')));
+async function fetchCardTitles(user: User) {
+  return (await fetchCards(user)).map(getTitle);
 }
 
 async function waitForStoredText(page: Page, sliceName: string, expectedText: string) {
@@ -37,21 +31,22 @@ test('acceptance 5: a right swipe marks the card saved and lists its job in Save
   page,
   user,
 }) => {
-  const [jobTitle] = await getCardTitles(user);
+  const [jobTitle] = await fetchCardTitles(user);
   await launchApp(page, user);
 
   await swipe(getTopCard(page), 'right');
 
-  await expect.poll(() => getCardStates(user, 2)).toEqual(['saved', 'pending']);
+  await expect.poll(() => fetchCardStates(user, 2)).toEqual(['saved', 'pending']);
   expect((await readDeviceLog(page)).haptics).toHaveLength(1);
   await openTab(page, 'Saved');
   await expect(getButton(page, `Remove ${jobTitle} from Saved`)).toBeVisible();
 });
 
-test('a user swipes all 20 cards, then scrolls the feed', async ({ page, user }) => {
-  test.setTimeout(5 * test.info().timeout);
-  const titles = await getCardTitles(user);
+test('swiping all 20 cards records each swipe and ends the deck', async ({ page, user }) => {
+  const titles = await fetchCardTitles(user);
   const expectedStates = titles.map((_, index) => (index % 4 === 0 ? 'saved' : 'dismissed'));
+  // Each swipe waits until the card is still, which takes about a second with the stack's springs.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await launchApp(page, user);
 
   for (const [index, title] of titles.entries()) {
@@ -61,19 +56,45 @@ test('a user swipes all 20 cards, then scrolls the feed', async ({ page, user })
   }
   await expect(page.getByRole('heading', { name: "You're done for today" })).toBeVisible();
   await expect(page.getByText('You saved 5 cards.')).toBeVisible();
-  await expect.poll(() => getCardStates(user, 20)).toEqual(expectedStates);
+  await expect.poll(() => fetchCardStates(user, 20)).toEqual(expectedStates);
+});
 
-  await getButton(page, 'Browse the Feed').tap();
-  const feed = page.getByTestId('feed-list');
-  await expect(feed.getByText(/^Matches /).first()).toBeVisible();
+test('the feed after a finished deck loads its next page on scroll', async ({ page, user }) => {
+  await dismissCards(user, await fetchCards(user));
   const nextPageStatuses: number[] = [];
   page.on('response', (response) => {
     if (/\/feed\?.*cursor=/.test(response.url())) nextPageStatuses.push(response.status());
   });
+  await launchApp(page, user);
+  await getButton(page, 'Browse the Feed').tap();
+  const feed = page.getByTestId('feed-list');
+  await expect(feed.getByText(/^Matches /).first()).toBeVisible();
+
   await expect(async () => {
     await feed.evaluate((list) => void (list.scrollTop = list.scrollHeight));
     expect(nextPageStatuses).toContain(200);
   }).toPass();
+});
+
+test.describe('with a mouse', () => {
+  test.use({ isMobile: false, hasTouch: false });
+
+  test('a drag that starts on a card’s image swipes the card', async ({ page, user }) => {
+    const cards = await fetchCards(user);
+    // Every interview in the fixtures has a thumbnail.
+    const interviewIndex = cards.findIndex(({ itemType }) => itemType === 'interview');
+    await dismissCards(user, cards.slice(0, interviewIndex));
+    await launchApp(page, user);
+    const image = getTopCard(page).locator('img');
+    await image.hover({ position: { x: 30, y: 100 } });
+    const imageBox = (await image.boundingBox())!;
+
+    await page.mouse.down();
+    await page.mouse.move(imageBox.x + 280, imageBox.y + 100, { steps: 10 });
+    await page.mouse.up();
+
+    await expect.poll(async () => (await fetchCards(user))[interviewIndex].state).toBe('saved');
+  });
 });
 
 test('rapid taps swipe each card once, and Undo restores the last', async ({ page, user }) => {
@@ -86,7 +107,7 @@ test('rapid taps swipe each card once, and Undo restores the last', async ({ pag
   await expect(page.getByText('5/20')).toBeVisible();
   await expect(getTopCard(page)).toBeInViewport({ ratio: 0.99 });
   await expect
-    .poll(() => getCardStates(user, 6))
+    .poll(() => fetchCardStates(user, 6))
     .toEqual(['saved', 'saved', 'saved', 'dismissed', 'dismissed', 'pending']);
 });
 
@@ -96,11 +117,11 @@ test('a tap opens the card’s detail and marks it opened', async ({ page, user 
   await getTopCard(page).tap();
 
   await expect(getButton(page, 'Apply')).toBeVisible();
-  await expect.poll(() => getCardStates(user, 1)).toEqual(['opened']);
+  await expect.poll(() => fetchCardStates(user, 1)).toEqual(['opened']);
 });
 
 test('an offline relaunch shows the deck and Saved, and their changes sync later', async ({ page, user }) => {
-  const titles = await getCardTitles(user);
+  const titles = await fetchCardTitles(user);
   await launchApp(page, user);
   for (const sliceName of ['deck', 'favourites']) await waitForStoredText(page, sliceName, '"data"');
   await goOffline(page);
@@ -114,5 +135,5 @@ test('an offline relaunch shows the deck and Saved, and their changes sync later
   await openTab(page, 'Saved');
   await expect(getButton(page, `Remove ${titles[0]} from Saved`)).toBeVisible();
   await goOnline(page);
-  await expect.poll(() => getCardStates(user, 1)).toEqual(['saved']);
+  await expect.poll(() => fetchCardStates(user, 1)).toEqual(['saved']);
 });

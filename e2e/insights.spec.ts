@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { ContentItem, Deck, FeedPage, InsightPage, SavedInsight } from '../src/services/api/types';
+import type { ContentItem, FeedPage, InsightPage, SavedInsight } from '../src/services/api/types';
 import {
   createUser,
   expect,
@@ -16,6 +16,7 @@ import {
   test,
   type User,
 } from './support';
+import { dismissCards, fetchCards, getTitle, getTopCard } from './support/deck';
 import {
   getHeading,
   getVideoState,
@@ -29,10 +30,6 @@ import {
 } from './support/insights';
 
 const ITEM_TYPES = ['job', 'interview', 'blog', 'news'] as const;
-
-function getTitle({ item }: ContentItem) {
-  return 'headline' in item ? item.headline : item.title;
-}
 
 /** Returns an element that only this type's detail screen has. */
 function getDetailElement(page: Page, itemType: ContentItem['itemType']) {
@@ -49,7 +46,7 @@ async function expectDetailScreen(page: Page, content: ContentItem) {
   await expect(getDetailElement(page, content.itemType)).toBeVisible();
 }
 
-async function getSavedIds(user: User) {
+async function fetchSavedIds(user: User) {
   const { items } = await user.sendRequest<{ items: SavedInsight[] }>('GET', '/saved-insights');
   return items.map(({ itemId }) => itemId);
 }
@@ -126,16 +123,15 @@ test('the video pauses when a related item opens', async ({ page, user }) => {
 });
 
 test('every card type in the deck opens its detail screen', async ({ page, user }) => {
-  const { cards } = await user.sendRequest<Deck>('GET', '/deck');
+  const cards = await fetchCards(user);
   const firstCards = cards.filter((card, index) => card.itemType !== cards[index - 1]?.itemType);
-  for (const card of cards.filter((other) => !firstCards.includes(other))) {
-    await user.sendRequest('POST', `/deck/${card.id}/state`, { state: 'dismissed' });
-  }
+  const otherCards = cards.filter((card) => !firstCards.includes(card));
+  await dismissCards(user, otherCards);
   expect(firstCards.map(({ itemType }) => itemType)).toEqual(ITEM_TYPES);
   await launchApp(page, user);
 
   for (const card of firstCards) {
-    await page.getByTestId('top-card').getByText(getTitle(card)).tap();
+    await getTopCard(page).getByText(getTitle(card)).tap();
     await expectDetailScreen(page, card);
     await getButton(page, 'Back').tap();
     await getButton(page, 'Skip').tap();
@@ -170,16 +166,16 @@ test('a right swipe in News swipe mode saves the article', async ({ page, user }
   await openSegment(page, 'News');
   await getButton(page, /^Swipe mode/).tap();
 
-  await swipe(page.getByTestId('top-card').filter({ hasText: getTitle(article) }), 'right');
+  await swipe(getTopCard(page).filter({ hasText: getTitle(article) }), 'right');
 
-  await expect.poll(() => getSavedIds(user)).toEqual([article.itemId]);
+  await expect.poll(() => fetchSavedIds(user)).toEqual([article.itemId]);
 });
 
 test('a post that is withdrawn after it was saved is no longer available', async ({ page, user }) => {
   const post = await publishBlogPost();
   await launchApp(page, user, { path: `/blog-posts/${post.id}` });
   await getButton(page, `Save ${post.title}`).tap();
-  await expect.poll(() => getSavedIds(user)).toEqual([post.id]);
+  await expect.poll(() => fetchSavedIds(user)).toEqual([post.id]);
 
   await sendBackOfficeRequest('DELETE', `/back-office/blog-posts/${post.id}`);
   await relaunchApp(page);

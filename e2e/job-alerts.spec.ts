@@ -1,4 +1,12 @@
-import { expect, getButton, launchApp, publishJob, test } from './support';
+import {
+  advanceClockUntilVisible,
+  expect,
+  getButton,
+  launchApp,
+  pauseClock,
+  publishJob,
+  test,
+} from './support';
 import { getJobCard, openJobAlerts, searchJobs } from './support/jobs';
 
 test('an alert counts a new job until it is opened', async ({ page, user }) => {
@@ -21,11 +29,15 @@ test('an eleventh alert is refused until one is deleted', async ({ page, user })
   for (let index = 0; index < 10; index++) {
     await user.sendRequest('POST', '/job-alerts', { search: { q: `analyst ${index}` } });
   }
+  await page.clock.install();
   await launchApp(page, user);
   await searchJobs(page, 'engineer');
 
+  await pauseClock(page);
   await getButton(page, 'Alert me').tap();
+  await advanceClockUntilVisible(getButton(page, 'Manage'));
   await getButton(page, 'Manage').tap();
+  await page.clock.resume();
   await getButton(page, 'Delete alert for “analyst 9”').tap();
   await expect(page.getByText('9 of 10 alerts')).toBeVisible();
   await getButton(page, 'Back').tap();

@@ -1,19 +1,24 @@
 import type { Page } from '@playwright/test';
 import {
+  advanceClockUntilVisible,
   expect,
   getButton,
   getDateFromNow,
   goOffline,
   goOnline,
+  type JobInput,
   launchApp,
   longPress,
   openTab,
+  pauseClock,
   publishJob,
   publishJobs,
   publishTopic,
   readDeviceLog,
+  startTouch,
   test,
 } from './support';
+import { fetchFavouriteJobIds, saveJobs } from './support/favourites';
 import { getJobCard, getSearchField, openCompany, searchJobs } from './support/jobs';
 
 function getResults(page: Page) {
@@ -32,34 +37,35 @@ test('acceptance 3: a long press saves a job with a heart and a haptic', async (
   expect((await readDeviceLog(page)).haptics).toHaveLength(1);
   await openTab(page, 'Saved');
   await expect(getJobCard(page, job)).toContainText('Saved today');
-  await expect
-    .poll(() => user.sendRequest('GET', '/favourites'))
-    .toMatchObject({ items: [{ jobId: job.id }] });
+  await expect.poll(() => fetchFavouriteJobIds(user)).toEqual([job.id]);
 });
 
 test('acceptance 4: a long press removes a saved job, and Undo restores it', async ({ page, user }) => {
   const job = await publishJob();
-  await user.sendRequest('PUT', `/favourites/${job.id}`);
+  await saveJobs(user, [job]);
+  await page.clock.install();
   await launchApp(page, user);
   await openTab(page, 'Saved');
   await expect(getJobCard(page, job)).toBeVisible();
   await searchJobs(page, job.company);
   await expect(getResults(page)).toHaveCount(1);
 
-  await longPress(getJobCard(page, job));
+  await pauseClock(page);
+  const touch = await startTouch(getJobCard(page, job));
+  await advanceClockUntilVisible(getButton(page, 'Undo'));
+  await touch.release();
   await openTab(page, 'Saved');
   await expect(page.getByText('Long-press a job to save it')).toBeVisible();
   await getButton(page, 'Undo').tap();
+  await page.clock.resume();
 
   await expect(getJobCard(page, job)).toBeVisible();
-  await expect
-    .poll(() => user.sendRequest('GET', '/favourites'))
-    .toMatchObject({ items: [{ jobId: job.id }] });
+  await expect.poll(() => fetchFavouriteJobIds(user)).toEqual([job.id]);
 });
 
 test('each filter narrows a search', async ({ page, user }) => {
   const topic = await publishTopic();
-  const fields = {
+  const fields: Partial<JobInput> = {
     kind: 'internship',
     location: 'Salford, UK',
     topics: [topic.id],

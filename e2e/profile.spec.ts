@@ -1,16 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import {
+  advanceClockUntilVisible,
   createUser,
   expect,
   getApiUrl,
   getButton,
   launchApp,
   openTab,
+  pauseClock,
   publishJob,
   relaunchApp,
   test,
   unlockProfile,
 } from './support';
+import { saveJobs } from './support/favourites';
 import { openFromProfile } from './support/profile';
 
 test('an edited profile is shown on another device', async ({ page, secondPage, user }) => {
@@ -28,11 +31,17 @@ test('an edited profile is shown on another device', async ({ page, secondPage, 
 });
 
 test('a user with an unconfirmed address can have the link sent again', async ({ page }) => {
+  await page.clock.install();
   await launchApp(page, await createUser({}, { isEmailConfirmed: false }));
+  await openTab(page, 'Profile');
+  await expect(getButton(page, 'Resend')).toBeVisible();
+  const confirmation = page.getByText('Link sent. Check your inbox.');
 
-  await openFromProfile(page, 'Resend');
+  await pauseClock(page);
+  await getButton(page, 'Resend').tap();
+  await advanceClockUntilVisible(confirmation);
 
-  await expect(page.getByText('Link sent. Check your inbox.')).toBeVisible();
+  await expect(confirmation).toBeVisible();
 });
 
 test('the back office cannot unlock a profile once its switch is off', async ({ page, user }) => {
@@ -48,7 +57,7 @@ test('the back office cannot unlock a profile once its switch is off', async ({ 
 
 test('Export my data produces one JSON file with the user’s data', async ({ page, user }) => {
   const job = await publishJob();
-  await user.sendRequest('PUT', `/favourites/${job.id}`);
+  await saveJobs(user, [job]);
   await launchApp(page, user);
   await openFromProfile(page, 'Settings');
 

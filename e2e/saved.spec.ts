@@ -1,30 +1,37 @@
+import type { Page } from '@playwright/test';
 import {
+  advanceClockUntilVisible,
   expect,
   expireJob,
+  getButton,
   getDateFromNow,
   goOffline,
   goOnline,
   launchApp,
   longPress,
   openTab,
+  pauseClock,
   publishJob,
   publishJobs,
   readDeviceLog,
   relaunchApp,
   swipe,
   test,
-  type User,
 } from './support';
+import { fetchFavouriteJobIds, saveJobs } from './support/favourites';
+import { getJobCard, searchJobs } from './support/jobs';
+import { TIME_ZONE } from './support/timeZone';
 
-const LONDON_TIME_FORMAT = new Intl.DateTimeFormat('sv', {
-  timeZone: 'Europe/London',
+// The Swedish locale writes YYYY-MM-DD HH:MM.
+const LOCAL_TIME_FORMAT = new Intl.DateTimeFormat('sv', {
+  timeZone: TIME_ZONE,
   dateStyle: 'short',
   timeStyle: 'short',
 });
 
-/** Saves `jobs` so that Saved lists them in the given order. */
-async function saveJobs(user: User, jobs: { id: string }[]) {
-  for (const job of [...jobs].reverse()) await user.sendRequest('PUT', `/favourites/${job.id}`, {});
+async function readReminderTimes(page: Page) {
+  const { reminders } = await readDeviceLog(page);
+  return reminders.deadline?.map(({ date }) => LOCAL_TIME_FORMAT.format(new Date(date)));
 }
 
 test('acceptance 6: a job saved offline appears on a second device after reconnecting', async ({
@@ -34,22 +41,19 @@ test('acceptance 6: a job saved offline appears on a second device after reconne
 }) => {
   const job = await publishJob({ title: 'Treasury Analyst' });
   await launchApp(page, user);
-  await openTab(page, 'Jobs');
-  await page.getByRole('searchbox').fill(job.company);
+  await searchJobs(page, job.company);
   await expect(page.getByTestId(/^job-card-/)).toHaveCount(1);
   await goOffline(page);
 
-  await longPress(page.getByTestId(`job-card-${job.id}`));
-  await expect(page.getByRole('button', { name: 'Remove Treasury Analyst from Saved' })).toBeVisible();
-  expect(await user.sendRequest('GET', '/favourites')).toEqual({ items: [] });
+  await longPress(getJobCard(page, job));
+  await expect(getButton(page, 'Remove Treasury Analyst from Saved')).toBeVisible();
+  expect(await fetchFavouriteJobIds(user)).toEqual([]);
   await goOnline(page);
-  await expect
-    .poll(() => user.sendRequest('GET', '/favourites'))
-    .toMatchObject({ items: [{ jobId: job.id }] });
+  await expect.poll(() => fetchFavouriteJobIds(user)).toEqual([job.id]);
 
   await launchApp(secondPage, user);
   await openTab(secondPage, 'Saved');
-  await expect(secondPage.getByTestId(`job-card-${job.id}`)).toContainText('Saved today');
+  await expect(getJobCard(secondPage, job)).toContainText('Saved today');
 });
 
 test('acceptance 12: a saved job past its deadline is greyed as Closed, with Apply disabled', async ({
@@ -60,7 +64,7 @@ test('acceptance 12: a saved job past its deadline is greyed as Closed, with App
   await saveJobs(user, [job]);
   await launchApp(page, user);
   await openTab(page, 'Saved');
-  const card = page.getByTestId(`job-card-${job.id}`);
+  const card = getJobCard(page, job);
   await expect(card).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 
   await expireJob(job);
@@ -70,24 +74,27 @@ test('acceptance 12: a saved job past its deadline is greyed as Closed, with App
   await expect(card.getByText('Closed')).toBeVisible();
   await expect(card).toHaveCSS('background-color', 'rgb(233, 237, 243)');
   await card.tap();
-  await expect(page.getByRole('button', { name: 'Apply', exact: true })).toBeDisabled();
+  await expect(getButton(page, 'Apply')).toBeDisabled();
 });
 
 test('a swipe removes a row, and Undo restores its position', async ({ page, user }) => {
   const jobs = await publishJobs([{}, {}, {}]);
   await saveJobs(user, jobs);
+  await page.clock.install();
   await launchApp(page, user);
   await openTab(page, 'Saved');
   const cards = page.getByTestId(/^job-card-/);
+  await expect(cards).toHaveCount(3);
 
+  await pauseClock(page);
   await swipe(cards.nth(1), 'left', 160);
+  await advanceClockUntilVisible(getButton(page, 'Undo'));
   await expect(cards).toHaveText([/Analyst 1/, /Analyst 3/]);
-  await page.getByRole('button', { name: 'Undo', exact: true }).tap();
+  await getButton(page, 'Undo').tap();
+  await page.clock.resume();
 
   await expect(cards).toHaveText([/Analyst 1/, /Analyst 2/, /Analyst 3/]);
-  await expect
-    .poll(() => user.sendRequest('GET', '/favourites'))
-    .toMatchObject({ items: jobs.map(({ id }) => ({ jobId: id })) });
+  await expect.poll(() => fetchFavouriteJobIds(user)).toEqual(jobs.map(({ id }) => id));
 });
 
 test('Closing soon lists the jobs in their last week', async ({ page, user }) => {
@@ -103,19 +110,14 @@ test('Closing soon lists the jobs in their last week', async ({ page, user }) =>
   await expect(page.getByTestId(/^job-card-/)).toHaveText([/Analyst 2.*Closes in \d days/]);
 });
 
-test('deadline reminders are set for 09:00 and follow Saved', async ({ page, user }) => {
-  const expectedTimes = [`${getDateFromNow(7)} 09:00`, `${getDateFromNow(9)} 09:00`];
-  const job = await publishJob({ deadline: getDateFromNow(10) });
+test('a saved job has reminders at 09:00 until it is removed', async ({ page, user }) => {
+  const job = await publishJob({ deadline: '2099-03-10' });
   await saveJobs(user, [job]);
-  const getReminderTimes = async () =>
-    (await readDeviceLog(page)).reminders.deadline?.map(({ date }) =>
-      LONDON_TIME_FORMAT.format(new Date(date)),
-    );
-
   await launchApp(page, user);
   await openTab(page, 'Saved');
-  await expect.poll(getReminderTimes).toEqual(expectedTimes);
-  await page.getByRole('button', { name: `Remove ${job.title} from Saved` }).tap();
+  await expect.poll(() => readReminderTimes(page)).toEqual(['2099-03-07 09:00', '2099-03-09 09:00']);
 
-  await expect.poll(getReminderTimes).toEqual([]);
+  await getButton(page, `Remove ${job.title} from Saved`).tap();
+
+  await expect.poll(() => readReminderTimes(page)).toEqual([]);
 });

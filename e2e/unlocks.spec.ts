@@ -4,6 +4,7 @@ import {
   getPushBanner,
   getTab,
   launchApp,
+  pauseClock,
   publishJob,
   relaunchFromNotification,
   test,
@@ -18,11 +19,14 @@ test('acceptance 10: tapping an unlock notification opens Unlocks with the entry
 }) => {
   const job = await publishJob();
   const tokenRegistration = page.waitForResponse('**/me/push-token');
+  await page.clock.install();
   await launchApp(page, user);
   await tokenRegistration;
 
+  await pauseClock(page);
   const unlock = await unlockProfile(user.id, job.companyId);
   await getPushBanner(page).filter({ hasText: job.company }).tap();
+  await page.clock.resume();
 
   await expect(page.getByTestId(`unlock-${unlock.id}`)).toContainText(job.company);
   await expect.poll(() => getUnseenCount(user)).toBe(0);

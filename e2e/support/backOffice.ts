@@ -4,9 +4,10 @@ import { createRequestSender, getApiUrl } from './apiClient';
 import { BACK_OFFICE_API_KEY } from './apiServer';
 
 type Schemas = components['schemas'];
+export type JobInput = Schemas['JobInput'];
 
 interface InputsByCollection {
-  jobs: Schemas['JobInput'];
+  jobs: JobInput;
   companies: Schemas['CompanyInput'];
   interviews: Schemas['InterviewInput'];
   'blog-posts': Schemas['BlogPostInput'];
@@ -49,9 +50,9 @@ export async function publishTopic(name = generateUniqueWord()) {
  * Publishes open London jobs, newest first, at one new company whose name is a unique search term. They have
  * no topics by default, which keeps them out of other tests' decks.
  */
-export function publishJobs(overridesList: Partial<Schemas['JobInput']>[]) {
+export function publishJobs(overridesList: Partial<JobInput>[]) {
   const company = { company: generateUniqueWord(), companyId: randomUUID() };
-  const jobs = overridesList.map(({ id = randomUUID(), ...overrides }, index): Schemas['JobInput'] => ({
+  const jobs = overridesList.map(({ id = randomUUID(), ...overrides }, index): JobInput => ({
     id,
     ...company,
     title: `Graduate Analyst ${index + 1}`,
@@ -66,13 +67,13 @@ export function publishJobs(overridesList: Partial<Schemas['JobInput']>[]) {
   return publishItems('jobs', jobs);
 }
 
-export async function publishJob(overrides: Partial<Schemas['JobInput']> = {}) {
+export async function publishJob(overrides: Partial<JobInput> = {}) {
   const [job] = await publishJobs([{ title: 'Graduate Analyst', ...overrides }]);
   return job;
 }
 
 /** Republishes `job` with a deadline that has passed in every time zone. */
-export async function expireJob(job: Schemas['JobInput']) {
+export async function expireJob(job: JobInput) {
   await publishItems('jobs', [{ ...job, deadline: getDateFromNow(-2) }]);
 }
 

@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 export * from './apiClient';
 export * from './backOffice';
 export * from './captureScreen';
+export * from './clock';
 export * from './device';
 export * from './fixtures';
 export * from './gestures';

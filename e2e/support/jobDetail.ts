@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { launchApp } from './device';
 import { getButton, openTab } from './navigation';
+import { openFromProfile } from './profile';
 import type { User } from './users';
 
 export async function launchAtJob(page: Page, user: User, job: { id: string }) {
@@ -18,7 +19,6 @@ export async function openApplications(page: Page) {
 }
 
 export async function openHiddenCompanies(page: Page) {
-  await openTab(page, 'Profile');
-  await getButton(page, /^Who can see me/).tap();
+  await openFromProfile(page, /^Who can see me/);
   await getButton(page, /^Hidden companies/).tap();
 }

@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { launchApp } from './device';
-import { getButton, openTab } from './navigation';
+import { openTab } from './navigation';
+import { openFromProfile } from './profile';
 import type { User } from './users';
 
 export function getSearchField(page: Page) {
@@ -12,14 +13,18 @@ export function getJobCard(page: Page, job: { id: string }) {
   return page.getByTestId(`job-card-${job.id}`).filter({ has: page.getByRole('button') });
 }
 
+/** Waits for the results, because the unfiltered list before them holds other tests' jobs. */
 export async function searchJobs(page: Page, query: string) {
   await openTab(page, 'Jobs');
-  await getSearchField(page).fill(query);
+  await Promise.all([
+    page.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === query),
+    getSearchField(page).fill(query),
+  ]);
+  await expect(page.getByLabel('Searching')).toBeHidden();
 }
 
-export async function openJobAlerts(page: Page) {
-  await openTab(page, 'Profile');
-  await getButton(page, /^Job alerts/).tap();
+export function openJobAlerts(page: Page) {
+  return openFromProfile(page, /^Job alerts/);
 }
 
 /** Launches the app at `job` and follows the link to its company. */
