@@ -48,6 +48,8 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The default leaves a core idle, and so runs one file at a time on two cores.
   maxWorkers: '100%',
+  // A worker's heap grows with each file, and a large one can miss Jest's 500 ms deadline to exit.
+  workerIdleMemoryLimit: '768MB',
   // With a cold cache, a file's first test also transforms the screens that it opens.
   testTimeout: 120_000,
 };
