@@ -153,7 +153,7 @@ test('a hidden company’s screen shows its jobs again', async ({ page, user }) 
   await user.sendRequest('PUT', `/hidden-companies/${job.companyId}`);
   await openCompany(page, user, job);
 
-  await getButton(page, 'Show company again').tap();
+  await getButton(page, 'Unhide company').tap();
 
   await expect(getJobCard(page, job)).toBeVisible();
 });

@@ -59,7 +59,7 @@ it('offers the Jobs tab when the company has no open jobs', async () => {
   expect(await screen.findByLabelText('Search jobs')).toBeOnTheScreen();
 });
 
-it('lists a hidden company’s jobs after "Show company again"', async () => {
+it('lists a hidden company’s jobs after "Unhide company"', async () => {
   await openCompany({
     data: { hiddenCompanies: [buildHiddenCompany({ companyId: 'fernway' })] },
     handlers: {
@@ -72,7 +72,7 @@ it('lists a hidden company’s jobs after "Show company again"', async () => {
   });
   expect(await screen.findByText('You’ve hidden this company')).toBeOnTheScreen();
 
-  await pressButton('Show company again');
+  await pressButton('Unhide company');
 
   expect(await screen.findByText('Marketing Intern')).toBeOnTheScreen();
 });
