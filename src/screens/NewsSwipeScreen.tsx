@@ -15,7 +15,7 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
   const q = route.params?.q;
   const { newsQuery, stack } = useNewsSwipe(q);
   const openContentItem = useOpenContentItem();
-  const gradientsByItemId = getAlternatingGradients(newsQuery.data ?? []);
+  const gradientsByItem = getAlternatingGradients(newsQuery.data ?? []);
 
   return (
     <Screen hasBottomInset>
@@ -34,7 +34,7 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
             <CardStack
               {...stack}
               renderCard={(article) => (
-                <ContentCard content={article} gradient={gradientsByItemId.get(article.itemId)} />
+                <ContentCard content={article} gradient={gradientsByItem.get(article)} />
               )}
               endState={
                 <NewsSwipeEndState
@@ -44,9 +44,7 @@ export function NewsSwipeScreen({ navigation, route }: RootScreenProps<'NewsSwip
                   onClose={navigation.goBack}
                 />
               }
-              onOpen={(article) =>
-                openContentItem(article, { gradient: gradientsByItemId.get(article.itemId) })
-              }
+              onOpen={(article) => openContentItem(article, { gradient: gradientsByItem.get(article) })}
             />
           )}
         </QueryView>

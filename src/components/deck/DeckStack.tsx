@@ -16,7 +16,7 @@ interface DeckStackProps {
 
 export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
   const { query, cards, swipeCard, undoSwipe, openCard } = deck;
-  const gradientsByItemId = getAlternatingGradients(cards);
+  const gradientsByItem = getAlternatingGradients(cards);
   useImagePrefetch(query.data?.items);
 
   return (
@@ -31,12 +31,12 @@ export function DeckStack({ deck, onOpenFeed }: DeckStackProps): ReactElement {
           swipes={swipes}
           keyExtractor={(card) => card.id}
           renderCard={(card) => (
-            <ContentCard content={card} reason={card.reason} gradient={gradientsByItemId.get(card.itemId)} />
+            <ContentCard content={card} reason={card.reason} gradient={gradientsByItem.get(card)} />
           )}
           endState={<DeckEndState swipes={swipes} onUndo={undoSwipe} onOpenFeed={onOpenFeed} />}
           onSwipe={swipeCard}
           onUndo={undoSwipe}
-          onOpen={(card) => openCard(card, gradientsByItemId.get(card.itemId))}
+          onOpen={(card) => openCard(card, gradientsByItem.get(card))}
         />
       )}
     </QueryView>

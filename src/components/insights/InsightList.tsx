@@ -35,7 +35,7 @@ export function renderRowByType(insight: InsightItem, gradient?: GradientName): 
 /** A paginated list of one type of insight, in that type's row design. */
 export function InsightList({ emptyIcon, renderItem, ...listProps }: InsightListProps): ReactElement {
   const { query, contentName } = listProps;
-  const gradientsByItemId = getAlternatingGradients(query.data ?? []);
+  const gradientsByItem = getAlternatingGradients(query.data ?? []);
 
   return (
     <QueryList
@@ -51,9 +51,7 @@ export function InsightList({ emptyIcon, renderItem, ...listProps }: InsightList
         />
       }
       keyExtractor={getInsightKey}
-      renderItem={
-        renderItem ?? ((insight) => renderRowByType(insight, gradientsByItemId.get(insight.itemId)))
-      }
+      renderItem={renderItem ?? ((insight) => renderRowByType(insight, gradientsByItem.get(insight)))}
     />
   );
 }

@@ -23,7 +23,7 @@ export function InsightSearchResults({
   ...emptyStateActions
 }: InsightSearchResultsProps): ReactElement {
   const resultsQuery = useInsightList({ q, segment: segment === 'all' ? undefined : segment });
-  const gradientsByItemId = getAlternatingGradients(resultsQuery.data ?? []);
+  const gradientsByItem = getAlternatingGradients(resultsQuery.data ?? []);
 
   return (
     <QueryList
@@ -36,9 +36,7 @@ export function InsightSearchResults({
       emptyState={<NoInsightMatchesState isNarrowed={segment !== 'all'} {...emptyStateActions} />}
       scrollResetKey={`${segment}:${q}`}
       keyExtractor={getInsightKey}
-      renderItem={(insight) => (
-        <InsightRow insight={insight} gradient={gradientsByItemId.get(insight.itemId)} />
-      )}
+      renderItem={(insight) => <InsightRow insight={insight} gradient={gradientsByItem.get(insight)} />}
     />
   );
 }

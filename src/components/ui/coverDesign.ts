@@ -57,18 +57,21 @@ function getItemGradient(itemId: string): GradientName {
   return selectBySeed(GRADIENT_NAMES, `gradient:${itemId}`);
 }
 
-/** Maps each `itemId` to its own gradient, or to another one where it would repeat that of the previous item. */
-export function getAlternatingGradients(items: readonly { itemId: string }[]): Map<string, GradientName> {
-  const gradientsByItemId = new Map<string, GradientName>();
+/** Maps each item to its own gradient, or to another one where it would repeat that of the previous item. */
+export function getAlternatingGradients<Item extends { itemId: string }>(
+  items: readonly Item[],
+): Map<Item, GradientName> {
+  const gradientsByItem = new Map<Item, GradientName>();
   let previousGradient: GradientName | undefined;
-  for (const { itemId } of items) {
-    const itemGradient = getItemGradient(itemId);
+  for (const item of items) {
+    const itemGradient = getItemGradient(item.itemId);
     const otherGradients = GRADIENT_NAMES.filter((name) => name !== itemGradient);
-    const gradient = itemGradient === previousGradient ? selectBySeed(otherGradients, itemId) : itemGradient;
-    gradientsByItemId.set(itemId, gradient);
+    const gradient =
+      itemGradient === previousGradient ? selectBySeed(otherGradients, item.itemId) : itemGradient;
+    gradientsByItem.set(item, gradient);
     previousGradient = gradient;
   }
-  return gradientsByItemId;
+  return gradientsByItem;
 }
 
 /** The topic selects the icons; `itemId` selects their order, the layout and the default `gradient`. */
