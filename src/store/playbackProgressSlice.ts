@@ -6,7 +6,7 @@ import { omitLongText } from './sync/changes';
 const MAX_ENTRY_COUNT = 50;
 
 /** The summary lets Continue watching show an interview that is on no loaded page. */
-interface PlaybackProgress {
+export interface PlaybackProgress {
   interview: InterviewSummary;
   positionSec: number;
 }

@@ -33,6 +33,16 @@ test('Continue watching shows the remaining time and resumes with one press', as
   expect(getPlayer()).toMatchObject({ currentTime: 180, playing: true });
 });
 
+test('an interview in Continue watching is not repeated below it', async () => {
+  const { api } = await watchUntil(180);
+  api.data.insights.push(buildInterviewItem({ title: 'Leading a team' }));
+  await pressButton('Back');
+
+  await openTab('Insights');
+
+  expect(screen.getAllByText(interview.item.title)).toHaveLength(1);
+});
+
 test('a finished interview starts over', async () => {
   const { relaunchApp } = await watchUntil(400);
   await emitPlayerEvent('playToEnd');

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useAppSelector } from '../../store/hooks';
-import { selectPlaybackProgress } from '../../store/playbackProgressSlice';
+import type { PlaybackProgress } from '../../store/playbackProgressSlice';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/insightFormatting';
 import { InterviewCard } from './InterviewCard';
 
-const MAX_CARD_COUNT = 5;
-
 /** The most recently watched unfinished interviews. */
-export function ContinueWatching(): ReactElement {
-  const entries = useAppSelector(selectPlaybackProgress).slice(0, MAX_CARD_COUNT);
+export function ContinueWatching({ entries }: { entries: PlaybackProgress[] }): ReactElement {
   const { width } = useWindowDimensions();
   const isScrollable = entries.length > 1;
   // Narrower cards reveal the edge of the next one.

@@ -13,10 +13,16 @@ import { InsightList, renderRowByType } from './InsightList';
 import { InterviewCard } from './InterviewCard';
 import { InterviewListSkeleton } from './InterviewListSkeleton';
 
+const MAX_UNFINISHED_COUNT = 5;
+
 /** Starts with Continue watching or, when nothing is unfinished, with the newest interview as a large card. */
 export function InterviewList(): ReactElement {
   const interviewsQuery = useInsightList({ segment: 'interviews' });
-  const hasProgress = useAppSelector((state) => selectPlaybackProgress(state).length > 0);
+  const unfinishedEntries = useAppSelector(selectPlaybackProgress).slice(0, MAX_UNFINISHED_COUNT);
+  const hasProgress = unfinishedEntries.length > 0;
+  const otherInterviews = interviewsQuery.data?.filter(({ itemId }) =>
+    unfinishedEntries.every(({ interview }) => interview.id !== itemId),
+  );
   const interviewCount = interviewsQuery.data?.length ?? 0;
 
   function renderItem(insight: InsightItem, index: number): ReactElement {
@@ -34,14 +40,15 @@ export function InterviewList(): ReactElement {
 
   return (
     <InsightList
-      query={interviewsQuery}
+      // An empty list would show the empty state.
+      query={otherInterviews?.length ? { ...interviewsQuery, data: otherInterviews } : interviewsQuery}
       contentName="interviews"
       emptyIcon="play"
       skeleton={<InterviewListSkeleton />}
       header={
         hasProgress && interviewCount > 0 ? (
           <>
-            <ContinueWatching />
+            <ContinueWatching entries={unfinishedEntries} />
             <SectionHeading title="Latest interviews" style={styles.heading} />
           </>
         ) : undefined

@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '../../context/ThemeContext';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOpenContentItem } from '../../hooks/useOpenContentItem';
 import type { InterviewItem } from '../../services/api/types';
-import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
-import { formatDuration, getInsightSource } from '../../utils/insightFormatting';
+import { radii, spacing } from '../../theme';
+import { formatInsightDuration, getInsightSource } from '../../utils/insightFormatting';
 import { Text, Touchable } from '../ui';
 import { InsightCover } from './InsightCover';
 import { WatchProgressBar } from './WatchProgressBar';
@@ -18,7 +17,6 @@ export const InterviewRow = memo(function InterviewRow({
 }: {
   insight: InterviewItem;
 }): ReactElement {
-  const styles = useStyles();
   const openContentItem = useOpenContentItem();
   const isNarrow = useIsNarrowLayout();
   const { item: interview } = insight;
@@ -26,11 +24,6 @@ export const InterviewRow = memo(function InterviewRow({
   return (
     <Touchable style={isNarrow ? styles.column : styles.row} onPress={() => openContentItem(insight)}>
       <InsightCover insight={insight} style={styles.thumbnail}>
-        <View style={styles.duration}>
-          <Text variant="badge" color="onMedia" maxFontScale={COMPACT_MAX_FONT_SCALE}>
-            {formatDuration(interview.durationSec)}
-          </Text>
-        </View>
         <WatchProgressBar interview={interview} />
       </InsightCover>
       <View style={styles.text}>
@@ -38,24 +31,16 @@ export const InterviewRow = memo(function InterviewRow({
           {interview.title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {getInsightSource(insight)}
+          {getInsightSource(insight)} · {formatInsightDuration(insight)}
         </Text>
       </View>
     </Touchable>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { gap: spacing.sm, marginBottom: spacing.md },
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.tile },
-  duration: {
-    position: 'absolute',
-    right: spacing.xs,
-    bottom: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.badge / 2,
-    backgroundColor: colors.mediaBackground,
-  },
   text: { flexShrink: 1, gap: spacing.xs },
-}));
+});
