@@ -13,7 +13,7 @@ export function CompanyJobsScreen({ navigation, route }: RootScreenProps<'Compan
   const { companyId, companyName } = route.params;
   const { company, isHidden, jobsQuery } = useCompanyJobs(companyId);
   const name = company?.name ?? companyName;
-  // A description would push "Show company again" off a small screen.
+  // A description would push "Unhide company" off a small screen.
   const description = isHidden ? null : company?.description;
   const hasJobs = Boolean(jobsQuery.data?.length);
 

@@ -17,7 +17,7 @@ export function HiddenCompanyState({ companyId, companyName }: HiddenCompanyStat
       secondaryIcon="business"
       title="You’ve hidden this company"
       message="You don’t see its jobs, and its recruiters can’t see your profile."
-      action={{ label: 'Show company again', isSubmitting, onPress: () => setIsHidden(false) }}
+      action={{ label: 'Unhide company', isSubmitting, onPress: () => setIsHidden(false) }}
     />
   );
 }
