@@ -58,6 +58,7 @@ export function ApplyScreen({ navigation, route }: RootScreenProps<'Apply'>): Re
           {page.hasError && <PageErrorState onRetry={page.reloadPage} onOpenInBrowser={openInBrowser} />}
         </View>
         <ConfirmDialog
+          isDestructive
           isVisible={isConfirming}
           icon="exit-outline"
           title="Leave this page?"

@@ -32,7 +32,7 @@ export function LargeTextCard({ content, reason, gradient }: LargeTextCardProps)
             {job && <DeadlineBadge job={job} />}
           </BadgeRow>
         </FontScaleLimit>
-        <Text variant="cardTitle" numberOfLines={3}>
+        <Text variant="cardTitle" numberOfLines={job ? 3 : 4}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>

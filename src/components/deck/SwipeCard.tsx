@@ -112,5 +112,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   inactive: { pointerEvents: 'none' },
   content: { flex: 1, overflow: 'hidden', borderRadius: radii.sheet },
   // Every drag starts with a press, so the usual pressed opacity would flash.
-  pressed: { opacity: 0.94 },
+  pressed: { backgroundColor: colors.background },
 }));

@@ -18,7 +18,7 @@ export function GradientPanel({ icon, title, message, accessory }: GradientPanel
 
   return (
     <View style={styles.panel}>
-      <GradientBackdrop gradient="navy" focusX={0.1} />
+      <GradientBackdrop gradient="navy" focusX={-0.15} />
       <OptionalArtwork>
         <View style={styles.tile}>
           <Icon name={icon} size={24} color="onHighlight" />

@@ -9,7 +9,7 @@ import { Card, Skeleton, SkeletonGroup } from '../ui';
 export function JobDetailSkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading the job" style={[scrollContentStyle, styles.page]}>
-      <Skeleton width={64} height={64} radius={radii.card} />
+      <Skeleton height={120} radius={radii.card} />
       <Skeleton width="86%" height={24} />
       <Skeleton width="44%" height={16} />
       <Skeleton height={124} radius={radii.card} />

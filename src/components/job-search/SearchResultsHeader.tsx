@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     // The touch target's height replaces the list's own spacing.
     marginTop: -spacing.xs,

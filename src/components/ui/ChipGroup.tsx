@@ -39,8 +39,8 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: 6 },
-  wrap: { flexWrap: 'wrap' },
-  scroll: { paddingHorizontal: spacing.gutter },
+  chips: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap', columnGap: 6 },
+  scroll: { columnGap: spacing.sm, paddingHorizontal: spacing.gutter },
   scrollView: { flexGrow: 0, flexShrink: 0 },
 });

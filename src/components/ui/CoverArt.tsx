@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { gradients, type GradientName } from '../../theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { GradientName } from '../../theme';
 import { getCoverDesign } from './coverDesign';
 import { RemoteImage } from './RemoteImage';
 import { TopicArt } from './TopicArt';
@@ -28,10 +29,11 @@ export function CoverArt({
   style,
   children,
 }: PropsWithChildren<CoverArtProps>): ReactElement {
+  const styles = useStyles();
   const design = getCoverDesign(itemId, topicIds, gradient);
 
   return (
-    <View style={[styles.cover, { backgroundColor: gradients[design.gradient][0] }, style]}>
+    <View style={[styles.cover, style]}>
       <RemoteImage
         url={imageUrl}
         style={StyleSheet.absoluteFill}
@@ -42,6 +44,6 @@ export function CoverArt({
   );
 }
 
-const styles = StyleSheet.create({
-  cover: { overflow: 'hidden' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  cover: { overflow: 'hidden', backgroundColor: colors.divider },
+}));

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
 import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With less window width per segment, relative to the text size, each takes the width of its label. */
+const MIN_EQUAL_SEGMENT_WIDTH = 120;
 
 export interface Segment<Value extends string> {
   value: Value;
@@ -28,6 +32,8 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasEqualWidths =
+    useWindowDimensions().width / useFontScale() >= segments.length * MIN_EQUAL_SEGMENT_WIDTH;
 
   return (
     <TabList aria-label={label} style={[styles.track, style]}>
@@ -38,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             key={segment.value}
             role="tab"
             aria-selected={isSelected}
-            style={styles.target}
+            style={[styles.target, hasEqualWidths && styles.equalWidth]}
             onPress={() => onChange(segment.value)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -65,6 +71,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surfaceSubtle,
   },
   target: { flexGrow: 1, padding: spacing.xs },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,7 +8,8 @@ import { GradientBackdrop } from './GradientBackdrop';
 
 const FOCUS_Y = 0.54;
 const WIDE_ASPECT_RATIO = 1.3;
-const MIN_TILE_SIZE = 20;
+/** A flatter cover has no room for tiles beside its badges. */
+const MAX_TILE_ASPECT_RATIO = 3.25;
 
 interface TopicArtProps {
   design: CoverDesign;
@@ -40,7 +41,7 @@ export function TopicArt({ design, topInset = 0 }: TopicArtProps): ReactElement 
         focusX={focusX}
         focusY={height > 0 ? centerY / height : FOCUS_Y}
       />
-      {tileSize >= MIN_TILE_SIZE && (
+      {width < artHeight * MAX_TILE_ASPECT_RATIO && (
         <>
           <ArtTile
             icon={icons[2]}

@@ -47,7 +47,7 @@ export function PromptSheet({ isVisible, onClose }: PromptSheetProps): ReactElem
           DEFAULT_PROMPTS.map(({ startSec, text }) => (
             <View key={startSec} style={styles.prompt}>
               <Badge
-                label={formatPlaybackTime(startSec)}
+                label={formatPlaybackTime(MAX_RECORDING_SEC - startSec)}
                 tone="video"
                 style={[styles.startTime, { minWidth: START_TIME_WIDTH * fontScale }]}
               />
