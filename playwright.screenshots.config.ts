@@ -6,4 +6,9 @@ export default defineConfig(baseConfig, {
   testIgnore: [],
   timeout: 300_000,
   use: { deviceScaleFactor: 2 },
+  // The tagged tests show the whole catalogue, so they run before other tests publish awkward data into it.
+  projects: [
+    { name: 'fixtures', grep: /@fixtures/ },
+    { name: 'published', grepInvert: /@fixtures/, dependencies: ['fixtures'] },
+  ],
 });

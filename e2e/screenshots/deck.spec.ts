@@ -1,4 +1,3 @@
-import type { Deck } from '../../src/services/api/types';
 import {
   captureScreen,
   createUser,
@@ -12,11 +11,13 @@ import {
   publishJob,
   publishTopic,
   relaunchApp,
+  startTouch,
   test,
 } from '../support';
+import { fetchCards, getTopCard } from '../support/deck';
 
 test('each card type, then the end of the deck', async ({ page, user }) => {
-  const { cards } = await user.sendRequest<Deck>('GET', '/deck');
+  const cards = await fetchCards(user);
   await launchApp(page, user);
 
   for (const [index, { itemType }] of cards.entries()) {
@@ -27,6 +28,18 @@ test('each card type, then the end of the deck', async ({ page, user }) => {
   }
   await expect(page.getByText("You're done for today")).toBeVisible();
   await captureScreen(page, 'deck/done');
+});
+
+test('a card held in each direction', async ({ page, user }) => {
+  await launchApp(page, user);
+
+  for (const direction of ['right', 'left'] as const) {
+    const touch = await startTouch(getTopCard(page));
+    await touch.drag(direction, 130);
+    await captureScreen(page, `deck/drag-${direction}`);
+    await touch.release();
+    await relaunchApp(page);
+  }
 });
 
 test('long text and a broken image, offline', async ({ page }) => {
@@ -48,7 +61,7 @@ test('long text and a broken image, offline', async ({ page }) => {
     { id: job.companyId, name: job.company, logoUrl: brokenUrl, coverImageUrl: brokenUrl },
   ]);
   await launchApp(page, await createUser({ displayName: 'Maximiliana-'.repeat(5), topics: [topic.id] }));
-  await expect(page.getByTestId('top-card')).toContainText('夏季実習');
+  await expect(getTopCard(page)).toContainText('夏季実習');
   await captureScreen(page, 'deck/long-text');
 
   await goOffline(page);
@@ -99,7 +112,7 @@ test('empty', async ({ page, user }) => {
   await captureScreen(page, 'feed/empty');
 });
 
-test('feed', async ({ page, user }) => {
+test('feed', { tag: '@fixtures' }, async ({ page, user }) => {
   await user.setFaults({ serverErrorPath: '/feed' });
   await launchApp(page, user);
   await page.getByRole('tab', { name: 'Feed' }).tap();

@@ -82,6 +82,9 @@ test('E-mail confirmation', async ({ page }) => {
   const account = await createAccount({ isEmailConfirmed: false });
   await account.sendRequest('POST', '/me/confirmation-email');
   await page.goto(await waitForMailedLink(account.email, '/auth/confirm-email'));
+  await capturePage(page, 'confirm-email', 'Confirm your email');
+
+  await page.getByRole('button', { name: 'Confirm my email' }).tap();
   await capturePage(page, 'confirm-email-done', 'Email confirmed');
 
   await page.reload();

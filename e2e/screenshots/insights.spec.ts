@@ -92,6 +92,20 @@ test('Insights: loading, errors and offline', async ({ page, user }) => {
   await captureScreen(page, 'insights/offline');
 });
 
+test('Swipe mode: loading and error', async ({ page, user }) => {
+  await page.route(/\/insights\?segment=news/, () => {});
+  await launchApp(page, user);
+  await openTab(page, 'Insights');
+  await openSegment(page, 'News');
+  await getButton(page, /^Swipe mode/).tap();
+  await page.getByLabel('Loading headlines').waitFor();
+  await captureScreen(page, 'insights/swipe-loading');
+
+  // The unanswered request times out.
+  await getHeading(page, 'We couldn’t load headlines').waitFor();
+  await captureScreen(page, 'insights/swipe-error');
+});
+
 test('Interview: playback', async ({ page, user }) => {
   await launchApp(page, user, { path: '/interviews/first-hire' });
   await getHeading(page, 'Transcript').waitFor();
@@ -99,7 +113,7 @@ test('Interview: playback', async ({ page, user }) => {
   await getButton(page, /^0:12/).tap();
   await waitForVideoPosition(page, 14);
   await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
-  await captureScreen(page, 'insights/player-transcript');
+  await captureScreen(page, 'insights/player-transcript', getButton(page, /^Current line/));
   await getButton(page, 'Back').tap();
   await openTab(page, 'Insights');
   await getHeading(page, 'Latest interviews').waitFor();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   captureScreen,
+  expect,
   expireJob,
   getApiUrl,
   getButton,
@@ -35,19 +36,17 @@ function waitForJobs(page: Page) {
     .waitFor();
 }
 
-test('Jobs: results and filters', async ({ page, user }) => {
+test('Jobs: results and filters', { tag: '@fixtures' }, async ({ page, user }) => {
   await launchApp(page, user);
   await openTab(page, 'Jobs');
   await waitForJobs(page);
   await captureScreen(page, 'jobs/content');
 
-  await getButton(page, 'Type').tap();
-  await captureScreen(page, 'jobs/filter-type');
-  await getButton(page, 'Close').tap();
-
-  await getButton(page, 'Topic').tap();
-  await captureScreen(page, 'jobs/filter-topic');
-  await getButton(page, 'Close').tap();
+  for (const filterName of ['Topic', 'Posted', 'Work mode', 'Type']) {
+    await getButton(page, filterName).tap();
+    await captureScreen(page, `jobs/filter-${filterName.toLowerCase().replace(' ', '-')}`);
+    await getButton(page, 'Close').tap();
+  }
 
   await getButton(page, 'Location').tap();
   await page.getByLabel('City, region or country').fill('Lond');
@@ -96,7 +95,7 @@ test('Jobs: loading', async ({ page, user }) => {
   await captureScreen(page, 'jobs/loading');
 });
 
-test('Jobs: failures and offline', async ({ page, user }) => {
+test('Jobs: failures and offline', { tag: '@fixtures' }, async ({ page, user }) => {
   await user.setFaults({ serverErrorPath: '/jobs' });
   await launchApp(page, user);
   await openTab(page, 'Jobs');
@@ -120,6 +119,30 @@ test('Jobs: failures and offline', async ({ page, user }) => {
   await getSearchField(page).fill('analyst');
   await page.getByRole('heading', { name: "You're offline" }).waitFor();
   await captureScreen(page, 'jobs/offline-search');
+});
+
+test('Jobs: the next page fails', async ({ page, user }) => {
+  await page.route(/\/jobs\?.*cursor=/, (route) => route.fulfill({ status: 500 }));
+  await launchApp(page, user);
+  await openTab(page, 'Jobs');
+  await waitForJobs(page);
+
+  const footer = page.getByText('We couldn’t load more');
+  await expect(async () => {
+    await page.getByTestId('job-list').evaluate((list) => void (list.scrollTop = list.scrollHeight));
+    await expect(footer).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(page, 'jobs/next-page-error', footer);
+});
+
+test('Jobs: a response that the list cannot render', async ({ page, user, pageProblems }) => {
+  await page.route(`${getApiUrl()}/jobs`, (route) => route.fulfill({ json: { items: [{ id: '1' }] } }));
+  await launchApp(page, user);
+  await openTab(page, 'Jobs');
+  await getButton(page, 'Restart GradDeck').waitFor();
+  // React logs the error that the boundary caught.
+  pageProblems.length = 0;
+  await captureScreen(page, 'app/error-boundary');
 });
 
 test('Jobs: awkward data', async ({ page, user }) => {
@@ -168,7 +191,7 @@ test('Company', async ({ page, user }) => {
 
   await user.sendRequest('PUT', `/hidden-companies/${job.companyId}`);
   await openCompany(page, user, job);
-  await getButton(page, 'Show company again').waitFor();
+  await getButton(page, 'Unhide company').waitFor();
   await captureScreen(page, 'company/hidden');
 
   await user.setFaults({ serverErrorPath: '/hidden-companies' });

@@ -4,21 +4,18 @@ import {
   completeHostedFlow,
   createAccount,
   getApiUrl,
+  getButton,
   launchApp,
   openHostedPage,
   test,
 } from '../support';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).tap();
-}
 
 async function openSecondStep(page: Page) {
   const account = await createAccount();
   await launchApp(page, account);
   await page.getByLabel('Name').fill('Amara Okoye');
   await page.getByLabel('Graduation year').fill('2027');
-  await tapButton(page, 'Continue');
+  await getButton(page, 'Continue').tap();
   await page.getByText('2 of 3').waitFor();
   return account;
 }
@@ -51,6 +48,18 @@ test('Welcome after an expired session and a failed sign-in', async ({ page, use
   await captureScreen(page, 'welcome/error');
 });
 
+test('the profile request after sign-in', async ({ page, user }) => {
+  await user.setFaults({ serverErrorPath: '/me/profile' });
+  await launchApp(page, user);
+  await page.getByText('We couldn’t load your profile').waitFor();
+  await captureScreen(page, 'profile/error');
+
+  await page.route(`${getApiUrl()}/me/profile`, () => {});
+  await getButton(page, 'Retry').tap();
+  await page.getByLabel('Loading your profile').waitFor();
+  await captureScreen(page, 'profile/loading');
+});
+
 test('onboarding step 1', async ({ page }) => {
   await launchApp(page, await createAccount());
   await page.getByLabel('Name').waitFor();
@@ -59,7 +68,7 @@ test('onboarding step 1', async ({ page }) => {
   await page
     .getByLabel('Name')
     .fill('Maximiliana Oluwadamilola Featherstonehaugh-Vanderbilt 山田さくら y Borbón');
-  await tapButton(page, 'Continue');
+  await getButton(page, 'Continue').tap();
   await page.getByText('Enter a year').waitFor();
   await captureScreen(page, 'onboarding/about-invalid');
 });
@@ -69,7 +78,7 @@ test('onboarding step 2, and step 3 while its topics load', async ({ page }) => 
   await openSecondStep(page);
   await captureScreen(page, 'onboarding/status');
 
-  await tapButton(page, 'Continue');
+  await getButton(page, 'Continue').tap();
   await page.getByLabel('Loading topics').waitFor();
   await captureScreen(page, 'onboarding/topics-loading');
 });
@@ -78,16 +87,16 @@ test('onboarding step 3 without topics or location access', async ({ page, conte
   await context.grantPermissions([]);
   await page.route(`${getApiUrl()}/topics`, (route) => route.abort());
   await openSecondStep(page);
-  await tapButton(page, 'Continue');
+  await getButton(page, 'Continue').tap();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await tapButton(page, 'Use my location');
+  await getButton(page, 'Use my location').tap();
   await page.getByText('Location access is off').waitFor();
   await captureScreen(page, 'onboarding/topics-error-location-denied');
 });
 
-test('onboarding step 3', async ({ page }) => {
+test('onboarding step 3', { tag: '@fixtures' }, async ({ page }) => {
   const account = await openSecondStep(page);
-  await tapButton(page, 'Continue');
+  await getButton(page, 'Continue').tap();
   await page.getByRole('checkbox', { name: 'Finance' }).waitFor();
   await captureScreen(page, 'onboarding/topics-empty');
 
@@ -95,12 +104,11 @@ test('onboarding step 3', async ({ page }) => {
     await page.getByRole('checkbox', { name }).tap();
   }
   await page.getByLabel('Where do you want to work?').fill('Lond');
-  await page.getByLabel('Suggestions').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'onboarding/location-suggestions');
+  await captureScreen(page, 'onboarding/location-suggestions', page.getByLabel('Suggestions'));
 
-  await tapButton(page, /^London,.* United Kingdom$/);
+  await getButton(page, /^London,.* United Kingdom$/).tap();
   await account.setFaults({ serverErrorPath: '/me/profile' });
-  await tapButton(page, 'Finish');
+  await getButton(page, 'Finish').tap();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'onboarding/save-error');
 });

@@ -56,6 +56,12 @@ test('profile with awkward data, offline', async ({ page }) => {
   await expect(getButton(page, 'Resend')).toBeVisible();
   await goOffline(page);
   await captureScreen(page, 'profile/awkward-offline');
+
+  await getButton(page, /^Who can see me/).tap();
+  await captureScreen(page, 'profile/visibility-off-offline');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Settings').tap();
+  await captureScreen(page, 'settings/offline');
 });
 
 test('edit profile', async ({ page, user }) => {
@@ -101,8 +107,7 @@ test('settings with notifications denied, and the account dialogs', async ({ pag
   await captureScreen(page, 'settings/delete-account');
 
   await getButton(page, 'Keep my account').tap();
-  await page.getByText(/^GradDeck \d/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings/account');
+  await captureScreen(page, 'settings/account', page.getByText(/^GradDeck \d/));
 
   await getButton(page, /^Sign out/).tap();
   await captureScreen(page, 'settings/sign-out');
@@ -118,6 +123,12 @@ test('unlocks after an error, then empty', async ({ page, user }) => {
   await getButton(page, 'Retry').tap();
   await expect(page.getByText('Add a video CV to stand out')).toBeVisible();
   await captureScreen(page, 'unlocks/empty');
+});
+
+test('unlocks of a hidden profile', async ({ page }) => {
+  await launchApp(page, await createUser({ isVisibleToRecruiters: false }), { path: '/unlocks' });
+  await expect(page.getByText('Your profile is hidden')).toBeVisible();
+  await captureScreen(page, 'unlocks/hidden');
 });
 
 test('unlocks loading', async ({ page, user }) => {

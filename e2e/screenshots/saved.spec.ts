@@ -1,5 +1,8 @@
+import moment from 'moment';
 import {
+  advanceClockUntilVisible,
   captureScreen,
+  captureWhilePaused,
   expect,
   expireJob,
   getApiUrl,
@@ -7,6 +10,7 @@ import {
   goOffline,
   launchApp,
   openTab,
+  pauseClock,
   publishJob,
   test,
 } from '../support';
@@ -26,11 +30,14 @@ test('saved jobs', async ({ page, user }) => {
   ]);
   for (const [index, job] of jobs.entries()) {
     await user.sendRequest('PUT', `/favourites/${job.id}`, {
-      createdAt: `${getDateFromNow(-3 * index ** 2)}T00:00:00Z`,
+      createdAt: moment()
+        .subtract(3 * index ** 2, 'days')
+        .toISOString(),
     });
   }
   await user.sendRequest('PUT', `/applications/${jobs[1].id}`, { stage: 'applied' });
   await expireJob(jobs[2]);
+  await page.clock.install();
   await launchApp(page, user);
   await openTab(page, 'Saved');
   await expect(page.getByText('Saved 3 days ago')).toBeVisible();
@@ -40,8 +47,11 @@ test('saved jobs', async ({ page, user }) => {
   await goOffline(page);
   await captureScreen(page, 'saved/closing-soon-offline');
 
+  await pauseClock(page);
   await page.getByRole('button', { name: `Remove ${jobs[0].title} from Saved` }).tap();
-  await expect(page.getByText('Nothing is closing soon')).toBeVisible();
+  await advanceClockUntilVisible(page.getByText('Nothing is closing soon'));
+  await captureWhilePaused(page, 'saved/undo');
+  await page.clock.resume();
   await expect(page.getByRole('button', { name: 'Undo', exact: true })).toBeHidden();
   await captureScreen(page, 'saved/closing-soon-empty');
 });

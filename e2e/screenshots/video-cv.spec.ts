@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   captureScreen,
+  captureWhilePaused,
   expect,
   getApiUrl,
   getButton,
@@ -27,12 +28,6 @@ function getVideoUrlPattern() {
 async function captureWithText(page: Page, name: string, text: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, `video-cv/${name}`);
-}
-
-/** axe waits for zero-delay timers, which a paused clock fires only when it is moved. */
-async function captureWhilePaused(page: Page, name: string, text: string) {
-  const interval = setInterval(() => void page.clock.runFor(1), 100);
-  await captureWithText(page, name, text).finally(() => clearInterval(interval));
 }
 
 function overrideVideoState(page: Page, fields: object) {
@@ -71,13 +66,16 @@ test('recording', async ({ page }) => {
   await page.clock.pauseAt(Date.now() + 60_000);
   await getButton(page, 'Start recording').tap();
   await page.clock.runFor(500);
-  await captureWhilePaused(page, 'recorder-lead-in', 'Prompt 1 of 3');
+  await expect(page.getByText('Prompt 1 of 3')).toBeVisible();
+  await captureWhilePaused(page, 'video-cv/recorder-lead-in');
   await page.clock.runFor(3000);
   await expect(getButton(page, 'Stop recording')).toBeVisible();
   await page.clock.fastForward('00:18');
-  await captureWhilePaused(page, 'recorder-recording', 'Prompt 2 of 3');
+  await expect(page.getByText('Prompt 2 of 3')).toBeVisible();
+  await captureWhilePaused(page, 'video-cv/recorder-recording');
   await page.clock.fastForward('00:35');
-  await captureWhilePaused(page, 'recorder-ending', 'Prompt 3 of 3');
+  await expect(page.getByText('Prompt 3 of 3')).toBeVisible();
+  await captureWhilePaused(page, 'video-cv/recorder-ending');
   await setAppState(page, 'background');
   await page.clock.resume();
   await expect(getButton(page, 'Upload')).toBeVisible();
@@ -142,6 +140,10 @@ test('ready video', async ({ page }) => {
   await getButton(page, 'Upload').tap();
   await waitUntilReady(page);
   await captureWithText(page, 'tile-ready', 'Record again');
+  await getButton(page, /^Profile views/).tap();
+  await expect(page.getByText('No unlocks yet')).toBeVisible();
+  await captureScreen(page, 'unlocks/empty-with-video');
+  await getButton(page, 'Back').tap();
   await getButton(page, 'Play your video CV').tap();
   await captureWithText(page, 'player-content', 'Companies see this');
   await getButton(page, 'Delete').tap();
@@ -161,6 +163,7 @@ test('player without a video', async ({ page, user }) => {
   await recordFullMinute(page);
   await getButton(page, 'Upload').tap();
   await waitUntilReady(page);
+  await expect(page.getByText('Your video CV is ready')).toBeHidden();
   await page.route(getVideoUrlPattern(), () => {}, { times: 1 });
   await getButton(page, 'Play your video CV').tap();
   await captureWithText(page, 'player-loading', 'Delete');
