@@ -19,7 +19,7 @@ export function UnconfirmedEmailNotice({ email }: { email: string }): ReactEleme
     <Banner
       tone="warning"
       icon="mail-unread"
-      message={`Recruiters can’t contact you until you confirm ${email}.`}
+      message={`Confirm ${email} so recruiters can contact you.`}
       action={{ label: 'Resend', isSubmitting: isLoading, onPress: resendLink }}
     />
   );

@@ -18,7 +18,7 @@ interface ScreenProps {
   hasBottomInset?: boolean;
 }
 
-/** The root of a route. It applies every safe-area inset that the tab bar or the action bar does not. */
+/** The root of a route. With its scrolling content, it applies the safe-area insets that no bar does. */
 export function Screen({
   actions,
   hasTopInset = true,

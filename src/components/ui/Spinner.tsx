@@ -7,10 +7,9 @@ interface SpinnerProps {
   /** The accessible name. Omit it inside a control that already sets `aria-busy`. */
   label?: string;
   color?: ColorName;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({ label, color = 'accent', size = 'small' }: SpinnerProps): ReactElement {
+export function Spinner({ label, color = 'accent' }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
   const hasLabel = label !== undefined;
 
@@ -18,7 +17,7 @@ export function Spinner({ label, color = 'accent', size = 'small' }: SpinnerProp
     // Unlike View, the native ActivityIndicator ignores `aria-*` props.
     <View accessible={hasLabel} role="progressbar" aria-hidden={!hasLabel} aria-label={label}>
       <View aria-hidden>
-        <ActivityIndicator color={colors[color]} size={size} />
+        <ActivityIndicator color={colors[color]} />
       </View>
     </View>
   );
