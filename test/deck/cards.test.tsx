@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { GradientBackdrop } from '../../src/components/ui';
 import {
@@ -9,17 +8,12 @@ import {
   buildInterviewItem,
   buildJobItem,
   buildNewsItem,
+  device,
   renderApp,
 } from '../support';
 import { renderJobDeck } from './support';
 
-const DEFAULT_WINDOW = Dimensions.get('window');
-
-function resizeWindow(width: number, height: number, fontScale: number) {
-  act(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width, height, fontScale } }));
-}
-
-beforeEach(() => resizeWindow(390, 844, 1));
+beforeEach(() => device.setWindow({ width: 390, height: 844, fontScale: 1 }));
 
 test.each([
   { badge: 'Job', content: buildJobItem(), title: 'Graduate Analyst', source: /Halden Capital/ },
@@ -60,11 +54,11 @@ test('screen readers reach only the top card', async () => {
 });
 
 test('on a small phone, the cards scroll only when text is enlarged', async () => {
-  resizeWindow(320, 568, 1);
+  device.setWindow({ width: 320, height: 568, fontScale: 1 });
   await renderJobDeck(1);
   expect(screen.queryByTestId('card-stack-scroll-view')).toBeNull();
 
-  resizeWindow(320, 568, 2);
+  device.setWindow({ width: 320, height: 568, fontScale: 2 });
 
   expect(screen.getByTestId('card-stack-scroll-view')).toContainElement(screen.getByText('Job 1'));
 });

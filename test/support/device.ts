@@ -6,7 +6,7 @@ import { act } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 import { USER_ID } from './builders';
 
@@ -44,6 +44,10 @@ export const device = {
     jest
       .mocked(getCalendars)
       .mockReturnValue([{ timeZone, calendar: null, firstWeekday: null, uses24hourClock: true }]);
+  },
+
+  setWindow(size: { width: number; height: number; fontScale: number }) {
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), ...size } }));
   },
 
   openUrl: (url: string) => emit('url', { url }),

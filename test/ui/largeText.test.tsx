@@ -1,16 +1,16 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { JobCardHeader } from '../../src/components/jobs/JobCardHeader';
 import { BottomSheet, FontScaleLimit, Text } from '../../src/components/ui';
 import { typography } from '../../src/theme';
-import { buildJob } from '../support';
+import { buildJob, device } from '../support';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function setFontScale(fontScale: number) {
-  act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } }));
+  device.setWindow({ width: 320, height: 568, fontScale });
 }
 
 /** Returns the sizes in points at which the system draws `text`. */
