@@ -57,6 +57,12 @@ function getItemGradient(itemId: string): GradientName {
   return selectBySeed(GRADIENT_NAMES, `gradient:${itemId}`);
 }
 
+function getAlternativeGradient(itemId: string): GradientName {
+  const itemGradient = getItemGradient(itemId);
+  const otherGradients = GRADIENT_NAMES.filter((name) => name !== itemGradient);
+  return selectBySeed(otherGradients, itemId);
+}
+
 /** Maps each item to its own gradient, or to another one where it would repeat that of the previous item. */
 export function getAlternatingGradients<Item extends { itemId: string }>(
   items: readonly Item[],
@@ -65,9 +71,7 @@ export function getAlternatingGradients<Item extends { itemId: string }>(
   let previousGradient: GradientName | undefined;
   for (const item of items) {
     const itemGradient = getItemGradient(item.itemId);
-    const otherGradients = GRADIENT_NAMES.filter((name) => name !== itemGradient);
-    const gradient =
-      itemGradient === previousGradient ? selectBySeed(otherGradients, item.itemId) : itemGradient;
+    const gradient = itemGradient === previousGradient ? getAlternativeGradient(item.itemId) : itemGradient;
     gradientsByItem.set(item, gradient);
     previousGradient = gradient;
   }
